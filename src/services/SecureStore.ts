@@ -1,0 +1,7 @@
+import type { Tokens } from '../../common/api';
+
+export interface SecureStore {
+    read(): Promise<Tokens | null>;
+    write(tokens: Tokens): Promise<void>;
+    clear(): Promise<void>;
+}

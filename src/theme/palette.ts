@@ -1,0 +1,17 @@
+export type Scheme = 'light' | 'dark';
+
+export type Palette = Record<
+    | 'page'
+    | 'surface'
+    | 'raised'
+    | 'line'
+    | 'ink'
+    | 'quiet'
+    | 'accent'
+    | 'on-accent'
+    | 'good'
+    | 'caution'
+    | 'danger'
+    | 'scrim',
+    string
+>;
