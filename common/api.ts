@@ -3,8 +3,11 @@ import { MILESTONE_KINDS, MODES, SCREEN_TIME_AUTHS, THEME_CHOICES } from './kind
 import { GOAL_MINUTES, MAX_DISPLAY_NAME_LENGTH, SIGN_IN_CODE_LENGTH } from './limits';
 import { cleanCode, cleanEmail, isEmail } from './signIn';
 
-const isoDate = z.iso.date();
-const isoDateTime = z.iso.datetime();
+// Only the distant past is refused: a phone's clock may be anywhere ahead of the server's.
+const notAncient = z.refine<string>(value => value >= '1900', 'Before 1900');
+const isoDate = z.iso.date({ abort: true }).check(notAncient);
+const isoDateTime = z.iso.datetime({ abort: true }).max(30).check(notAncient);
+const monday = isoDate.refine(date => new Date(date).getUTCDay() === 1, 'Not a Monday');
 const count = z.int().min(0).max(100_000);
 const goalMin = z.int().min(GOAL_MINUTES.min).max(GOAL_MINUTES.max);
 
@@ -12,7 +15,11 @@ export const userProfileSchema = z.strictObject({
     id: z.string(),
     authSubject: z.string(),
     email: z.string(),
-    displayName: z.string().trim().max(MAX_DISPLAY_NAME_LENGTH),
+    displayName: z
+        .string()
+        .overwrite(name => name.replace(/\p{Cc}+/gu, ' '))
+        .trim()
+        .max(MAX_DISPLAY_NAME_LENGTH),
     createdAt: isoDateTime,
     theme: z.enum(THEME_CHOICES),
     notificationsOn: z.boolean(),
@@ -70,12 +77,17 @@ export const accountChangesSchema = z
         profile: userProfileSchema.pick({ displayName: true, theme: true, notificationsOn: true }).partial(),
         settings: settingsSchema.partial(),
         streak: streakSchema,
-        milestones: z.array(milestoneSchema).max(MILESTONE_KINDS.length),
+        milestones: z
+            .array(milestoneSchema.refine(({ id, kind }) => id === kind, 'Its id is not its kind'))
+            .refine(list => new Set(list.map(({ kind }) => kind)).size === list.length, 'A kind is repeated'),
     })
     .partial();
 
 export const signInRequestSchema = z.strictObject({
-    email: z.string().overwrite(cleanEmail).refine(isEmail, 'Not an e-mail address'),
+    email: z
+        .string()
+        .overwrite(cleanEmail)
+        .refine(email => isEmail(email) && !/[\p{Cc}\p{Cs}]/u.test(email), 'Not an e-mail address'),
     code: z
         .string()
         .overwrite(cleanCode)
@@ -89,7 +101,7 @@ export const refreshRequestSchema = tokensSchema.pick({ refreshToken: true });
 export const accountQuerySchema = z.strictObject({ since: isoDate.optional() });
 export const summariesQuerySchema = z.strictObject({ before: isoDate.optional() });
 export const summariesPageSchema = z.strictObject({ summaries: z.array(weeklySummarySchema), hasMore: z.boolean() });
-export const generateRequestSchema = z.strictObject({ weekStart: isoDate });
+export const generateRequestSchema = z.strictObject({ weekStart: monday });
 
 export const refusalSchema = z.strictObject({
     code: z.enum([
