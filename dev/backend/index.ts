@@ -1,6 +1,7 @@
-import type { AddressInfo } from 'node:net';
 import { cleanEmail } from '../../common/signIn';
 import type { Mail } from './inbox';
+import { portOf } from './loopback';
+import { createRealServer } from './realServer';
 import { createStandIn } from './standIn';
 
 export type { Mail };
@@ -12,17 +13,28 @@ interface BackendOptions {
     databaseUrl?: string;
 }
 
-export async function startBackend({ host, port }: BackendOptions) {
+/** Starts the real server if there is a database for it, and the in-memory stand-in if not. */
+export async function startBackend({ host, port, databaseUrl }: BackendOptions) {
     const mails: Mail[] = [];
-    const app = createStandIn(mail => {
+    function deliver(mail: Mail) {
         mails.unshift(mail);
         console.log(`Mail to ${mail.to}: ${mail.subject}`);
-    });
+    }
+
+    const { app, close } = databaseUrl ? await createRealServer(databaseUrl, deliver) : createStandIn(deliver);
     app.get<{ Querystring: { to?: string } }>('/dev/mail', ({ query: { to } }) =>
         mails.filter(mail => !to || mail.to === cleanEmail(to)),
     );
-    await app.listen({ host, port });
-    const url = `http://${host}:${(app.server.address() as AddressInfo).port}`;
-    console.log(`Backend: the in-memory stand-in at ${url} (set DATABASE_URL for the real server)`);
-    return { url, close: () => app.close() };
+    await app.listen({ host, port }).catch(async (error: unknown) => {
+        await close();
+        throw error;
+    });
+
+    const url = `http://${host}:${portOf(app.server)}`;
+    console.log(
+        databaseUrl
+            ? `Backend: the real server at ${url}, with a local inbox and a stand-in AI endpoint`
+            : `Backend: the in-memory stand-in at ${url} (set DATABASE_URL for the real server)`,
+    );
+    return { url, close };
 }

@@ -7,17 +7,18 @@ const LOCAL_HOST = process.platform === 'linux' ? '/var/run/postgresql' : 'local
 const localUrl = () =>
     `postgres://${encodeURIComponent(userInfo().username)}@${encodeURIComponent(LOCAL_HOST)}/postgres`;
 
-async function run(connectionString: string, statement: string) {
+export async function runSql(connectionString: string, statement: string, values?: unknown[]) {
     const client = new Client({ connectionString, connectionTimeoutMillis: 5000 });
     await client.connect();
-    await client.query(statement).finally(() => client.end());
+    const { rows } = await client.query(statement, values).finally(() => client.end());
+    return rows;
 }
 
 /** Makes an empty database on the PostgreSQL at DATABASE_URL, or on the local one. */
 export async function createScratchDatabase() {
     const clusterUrl = process.env.DATABASE_URL || localUrl();
     const name = `hushwall_scratch_${randomBytes(6).toString('hex')}`;
-    await run(clusterUrl, `create database ${name}`).catch((error: NodeJS.ErrnoException) => {
+    await runSql(clusterUrl, `create database ${name}`).catch((error: NodeJS.ErrnoException) => {
         throw new Error(
             `No PostgreSQL to make a test database on (${error.message || error.code}). Set DATABASE_URL, or start ` +
                 'the local one and, on Debian, run: sudo -u postgres createuser --createdb "$(whoami)"',
@@ -25,5 +26,10 @@ export async function createScratchDatabase() {
     });
     const url = new URL(clusterUrl);
     url.pathname = name;
-    return { url: url.href, drop: () => run(clusterUrl, `drop database ${name} with (force)`) };
+    return {
+        url: url.href,
+        async drop() {
+            await runSql(clusterUrl, `drop database ${name} with (force)`);
+        },
+    };
 }

@@ -1,7 +1,9 @@
 import { randomInt } from 'node:crypto';
-import Fastify, { type FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import * as api from '../../common/api';
-import { DEFAULT_GOAL_MIN, DEFAULT_REMINDER_TIME } from '../../common/limits';
+import { FIRST_PROFILE, FIRST_SETTINGS } from '../../server/src/account/defaults';
+import { createHttpApp } from '../../server/src/http/app';
+import { accept, Refused } from '../../server/src/http/refused';
 import type { Mail } from './inbox';
 
 const WRITING_MS = 1500;
@@ -18,28 +20,19 @@ interface Kept {
     summaries: Map<string, api.WeeklySummary>;
 }
 
-const refusal = (status: number, code: api.Refusal['code']) => Object.assign(new Error(code), { status, reason: code });
-
 // The id and both tokens spell the address, so a phone stays signed in when the stand-in restarts.
 const idOf = (email: string) => Buffer.from(email).toString('hex');
 const tokensOf = ({ profile }: api.Account) => ({ accessToken: profile.id, refreshToken: profile.id });
 
 const newAccount = (email: string): api.Account => ({
     profile: {
+        ...FIRST_PROFILE,
         id: idOf(email),
         authSubject: idOf(email),
         email,
-        displayName: '',
         createdAt: new Date().toISOString(),
-        theme: 'system',
-        notificationsOn: true,
     },
-    settings: {
-        dailyGoalMin: DEFAULT_GOAL_MIN,
-        reminderTime: DEFAULT_REMINDER_TIME,
-        screenTimeAuth: 'notDetermined',
-        timezone: 'UTC',
-    },
+    settings: { ...FIRST_SETTINGS },
     streak: { current: 0, best: 0, lastMetDate: null },
     milestones: [],
     days: [],
@@ -47,7 +40,7 @@ const newAccount = (email: string): api.Account => ({
 
 /** The API's routes with canned answers, and just enough memory to try the app. */
 export function createStandIn(deliver: (mail: Mail) => void) {
-    const app = Fastify({ forceCloseConnections: true });
+    const app = createHttpApp({ LOG_LEVEL: 'warn' });
     const codes = new Map<string, string>();
     const users = new Map<string, Kept>();
     const deleted = new Set<string>();
@@ -55,7 +48,7 @@ export function createStandIn(deliver: (mail: Mail) => void) {
     function holderOf(token = '') {
         const email = Buffer.from(token, 'hex').toString();
         if (!email.includes('@') || idOf(email) !== token || deleted.has(email)) {
-            throw refusal(401, deleted.has(email) ? 'account_deleted' : 'unauthorized');
+            throw new Refused(deleted.has(email) ? 'account_deleted' : 'unauthorized');
         }
         const kept: Kept = users.get(email) ?? { account: newAccount(email), summaries: new Map() };
         users.set(email, kept);
@@ -63,14 +56,10 @@ export function createStandIn(deliver: (mail: Mail) => void) {
     }
     const callerOf = (request: FastifyRequest) => holderOf(request.headers.authorization?.replace('Bearer ', ''));
 
-    app.setErrorHandler<Partial<ReturnType<typeof refusal>>>(({ status = 400, reason, message }, _request, reply) =>
-        reply.code(status).send({ code: reason ?? 'invalid_request', message }),
-    );
-
     app.get('/health', () => ({ status: 'ok' }));
 
     app.post('/auth/signin', (request, reply) => {
-        const { email, code } = api.signInRequestSchema.parse(request.body);
+        const { email, code } = accept(api.signInRequestSchema, request.body);
         if (code === undefined) {
             const sent = String(randomInt(100_000, 1_000_000));
             codes.set(email, sent);
@@ -78,7 +67,7 @@ export function createStandIn(deliver: (mail: Mail) => void) {
             return reply.code(202).send({});
         }
         if (code !== codes.get(email)) {
-            throw refusal(400, 'wrong_code');
+            throw new Refused('wrong_code');
         }
         codes.delete(email);
         deleted.delete(email);
@@ -86,18 +75,18 @@ export function createStandIn(deliver: (mail: Mail) => void) {
         return { ...tokensOf(account), account };
     });
     app.post('/auth/refresh', ({ body }) =>
-        tokensOf(holderOf(api.refreshRequestSchema.parse(body).refreshToken).account),
+        tokensOf(holderOf(accept(api.refreshRequestSchema, body).refreshToken).account),
     );
     app.post('/auth/signout', (_request, reply) => reply.code(204).send());
 
     app.get('/me', request => {
         const { account } = callerOf(request);
-        const { since = '' } = api.accountQuerySchema.parse(request.query);
+        const { since = '' } = accept(api.accountQuerySchema, request.query);
         return { ...account, days: account.days.filter(day => day.date >= since) };
     });
     app.put('/me', (request, reply) => {
         const { account } = callerOf(request);
-        const { profile, settings, ...progress } = api.accountChangesSchema.parse(request.body);
+        const { profile, settings, ...progress } = accept(api.accountChangesSchema, request.body);
         Object.assign(account.profile, profile);
         Object.assign(account.settings, settings);
         Object.assign(account, progress);
@@ -111,7 +100,7 @@ export function createStandIn(deliver: (mail: Mail) => void) {
     });
     app.put('/stats/day', request => {
         const { account } = callerOf(request);
-        const day = api.dayStatSchema.parse(request.body);
+        const day = accept(api.dayStatSchema, request.body);
         account.days = [...account.days.filter(({ date }) => date !== day.date), day];
         return day;
     });
@@ -122,7 +111,7 @@ export function createStandIn(deliver: (mail: Mail) => void) {
     }));
     app.post('/summaries/generate', (request, reply) => {
         const { summaries } = callerOf(request);
-        const { weekStart } = api.generateRequestSchema.parse(request.body);
+        const { weekStart } = accept(api.generateRequestSchema, request.body);
         const earlier = summaries.get(weekStart) ?? { weekStart, markdown: '', generatedAt: null, inputHash: '' };
         summaries.set(weekStart, { ...earlier, status: 'pending' });
         setTimeout(() => {
@@ -132,5 +121,5 @@ export function createStandIn(deliver: (mail: Mail) => void) {
         return reply.code(202).send(summaries.get(weekStart));
     });
 
-    return app;
+    return { app, close: () => app.close() };
 }
