@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { test as base, expect, type FrameLocator } from '@playwright/test';
+import type { Platform } from '../../dev/phone/state';
+import { phoneOn, type PhoneInHand } from './phone';
+
+interface Options {
+    platform: Platform;
+    /** The phone's clock as the test begins. It runs on from there. */
+    startTime: string;
+    zone: string;
+    /** Console errors that the test brings about on purpose. */
+    expectedErrors: RegExp | null;
+}
+
+interface Fixtures {
+    phone: PhoneInHand;
+    app: FrameLocator;
+    email: string;
+    noErrors: void;
+}
+
+// Chromium itself logs every 4xx reply, such as the one to a wrong code.
+const isRefusalNote = (text: string, url: string) =>
+    /^Failed to load resource.* 4\d\d /.test(text) && url.includes('/api/');
+
+export const test = base.extend<Options & Fixtures>({
+    platform: ['android', { option: true }],
+    startTime: ['2026-03-10T10:00:00+01:00', { option: true }],
+    zone: ['Europe/Berlin', { option: true }],
+    expectedErrors: [null, { option: true }],
+
+    noErrors: [
+        async ({ context, expectedErrors }, use) => {
+            const errors: string[] = [];
+            context.on('weberror', thrown => errors.push(String(thrown.error().stack || thrown.error())));
+            context.on('console', message => {
+                if (message.type() === 'error' && !isRefusalNote(message.text(), message.location().url)) {
+                    errors.push(message.text());
+                }
+            });
+            await use();
+            expect(
+                errors.filter(error => !expectedErrors?.test(error)),
+                'errors in the page',
+            ).toEqual([]);
+        },
+        { auto: true },
+    ],
+
+    async phone({ page, platform, startTime, zone }, use) {
+        await page.goto(`/?${new URLSearchParams({ platform, now: startTime, zone })}`);
+        await use(phoneOn(page, platform));
+    },
+    app: ({ phone }, use) => use(phone.screen.frameLocator('#app')),
+    email: ({ platform }, use) => use(`${platform}-${randomUUID().slice(0, 8)}@example.org`),
+});
