@@ -19,9 +19,8 @@ export function setAccess(core: Core, access: PhoneState['access']) {
         return;
     }
     state.access = access;
-    if (access === 'approved') {
+    if (access !== 'approved') {
         voidTokens(core);
-    } else {
         state.intervals = [];
         wakeMonitor(core);
     }

@@ -4,11 +4,10 @@ import type { Spec } from '../../src/native/NativeBlocker';
 import { requestAuth } from './access';
 import { iconOf } from './apps';
 import { isIos, refusal, wallTime, type Core, type Process } from './core';
-import { readings, sessionTime, storedShield, wakeMonitor } from './monitor';
+import { readings, sessionTime, storedShield, unfinishedSession, wakeMonitor } from './monitor';
 import { countsOf, maxPerKind, nothingSelected, savedSelection, selectionCalls } from './selection';
 
 const SHORTEST_INTERVAL = 15 * 60_000;
-const MOST_INTERVALS = 20;
 
 export const abilities = (core: Core) => ({
     systemPicker: isIos(core),
@@ -18,21 +17,20 @@ export const abilities = (core: Core) => ({
     systemRestrictions: isIos(core),
 });
 
-function startMonitoring(core: Core, wanted: MonitorInterval[]) {
+function startMonitoring(core: Core, deadline: number, wanted: MonitorInterval[]) {
     const { state } = core;
-    // The system's timers follow the wall clock.
+    if (state.access !== 'approved' || wanted.some(({ start, end }) => end - start < SHORTEST_INTERVAL)) {
+        throw refusal('Access is missing, or an interval is too short');
+    }
+    // The system holds few schedules, so those that the record has no use for make room.
+    const record = unfinishedSession(core)?.record;
+    const needed = record && [record.endsAt, ...record.lifts.map(lift => lift.until)];
+    // Its timers follow the wall clock.
     const lead = wallTime(core) - sessionTime(core);
-    const intervals = [
-        ...state.intervals.filter(old => !wanted.some(({ name }) => name === old.name)),
-        ...wanted.map(interval => ({ ...interval, start: interval.start + lead, end: interval.end + lead })),
+    state.intervals = [
+        ...state.intervals.filter(old => old.deadline !== deadline && (!needed || needed.includes(old.deadline))),
+        ...wanted.map(interval => ({ ...interval, deadline, start: interval.start + lead, end: interval.end + lead })),
     ];
-    if (state.access !== 'approved') {
-        throw refusal('Screen Time access is missing');
-    }
-    if (intervals.length > MOST_INTERVALS || wanted.some(({ start, end }) => end - start < SHORTEST_INTERVAL)) {
-        throw refusal('The intervals are too many or too short');
-    }
-    state.intervals = intervals;
 }
 
 export function blockerCalls(core: Core, process: Process): Omit<Spec, 'abilities' | 'onAccessChange'> {
@@ -62,20 +60,21 @@ export function blockerCalls(core: Core, process: Process): Omit<Spec, 'abilitie
                 : { status: state.shield ? 'damaged' : 'none', record: '', counts: countsOf(nothingSelected()) };
         },
 
-        async scheduleEnd(_at, intervals) {
+        async scheduleEnd(at, intervals) {
             if (state.timersRefused) {
                 throw refusal('The system refused the timer');
             }
             if (isIos(core)) {
-                startMonitoring(core, JSON.parse(intervals));
+                startMonitoring(core, at, JSON.parse(intervals));
             }
         },
 
         async applyShield(json) {
-            const { sessionId, accountId, startedAt }: ShieldRecord = JSON.parse(json);
+            const { sessionId, accountId, mode, startedAt }: ShieldRecord = JSON.parse(json);
             const stored = storedShield(core);
             const continued = stored && JSON.parse(stored.json).sessionId === sessionId;
-            const { typed, picked } = continued ? stored.selection : savedSelection(core, accountId);
+            const atStart = mode === 'chill' ? nothingSelected() : savedSelection(core, accountId);
+            const { typed, picked } = continued ? stored.selection : atStart;
             const trusted = continued ? sessionTime(core) : Math.max(wallTime(core), startedAt);
             state.shield = { json, selection: { typed, picked }, noted: readings(core, trusted) };
             wakeMonitor(core);

@@ -26,6 +26,7 @@ const union = (a: Items, b: Items): Items => ({
 export function selectionCalls(core: Core, process: Process) {
     const { state } = core;
     let draft = noItems();
+    let editing: string | undefined;
 
     async function summariseSelection(accountId: string) {
         const saved = savedSelection(core, accountId);
@@ -37,7 +38,7 @@ export function selectionCalls(core: Core, process: Process) {
 
         async openSelection(accountId: string) {
             const { typed, picked } = savedSelection(core, accountId);
-            draft = picked;
+            [draft, editing] = [picked, accountId];
             return JSON.stringify(typed);
         },
 
@@ -50,8 +51,12 @@ export function selectionCalls(core: Core, process: Process) {
         },
 
         async saveSelection(accountId: string, choices: string) {
+            if (isIos(core) && editing !== accountId) {
+                throw refusal('No edit is under way');
+            }
             const selection: Selection = { typed: JSON.parse(choices), picked: draft };
-            const running = unfinishedSession(core)?.record.accountId === accountId ? storedShield(core) : null;
+            const record = unfinishedSession(core)?.record;
+            const running = record?.accountId === accountId && record.mode !== 'chill' ? storedShield(core) : null;
             const before = running?.selection ?? nothingSelected();
             const merged = { typed: union(before.typed, selection.typed), picked: union(before.picked, draft) };
             if (Object.values(countsOf(merged)).some(count => count > maxPerKind(core))) {

@@ -1,9 +1,8 @@
 import { displayName } from '../../app.json';
-import type { ShieldRecord } from '../../src/domain/shieldRecord';
 import { clockText, MODE_NAMES } from '../../src/domain/wording';
 import type { Scheme } from '../../src/theme/palette';
 import { isIos, wallTime, type Core } from './core';
-import { enforced, sessionTime, storedShield, unfinishedSession } from './monitor';
+import { enforced, sessionTime, unfinishedSession } from './monitor';
 import { zoneNamed } from './zones';
 
 export interface Shield {
@@ -18,14 +17,19 @@ export interface Shield {
 
 function shieldOver(core: Core, subject: string): Shield {
     const { zone, uses24Hours, systemTheme } = core.state;
-    const plain = { title: `Blocked by ${displayName}`, subject, detail: '', scheme: systemTheme };
-    const stored = storedShield(core);
-    if (!stored) {
-        return plain;
+    const title = `Blocked by ${displayName}`;
+    const session = unfinishedSession(core);
+    if (!session?.blocked) {
+        return { title, subject, detail: 'No longer blocked. Close this and open it again.', scheme: systemTheme };
     }
-    const { mode, endsAt, theme }: ShieldRecord = JSON.parse(stored.json);
+    const { mode, endsAt, theme } = session.record;
     const end = clockText(endsAt + wallTime(core) - sessionTime(core), zoneNamed(zone), uses24Hours);
-    return { ...plain, detail: `${MODE_NAMES[mode]} until ${end}`, scheme: theme === 'system' ? systemTheme : theme };
+    return {
+        title,
+        subject,
+        detail: `${MODE_NAMES[mode]} until ${end}`,
+        scheme: theme === 'system' ? systemTheme : theme,
+    };
 }
 
 function installed(core: Core, idOrName: string) {

@@ -62,7 +62,7 @@ export interface PhoneState extends Switches {
         | null;
     /** What iOS was last told to enforce. It goes on doing so until it is told otherwise. */
     managed: { blocked: Selection | null; clockLocked: boolean; removalDenied: boolean };
-    intervals: MonitorInterval[];
+    intervals: (MonitorInterval & { deadline: number })[];
     /** The wall time up to which their triggers have been dealt with. */
     triggeredUntil: number;
     liveCard: LiveCard | null;

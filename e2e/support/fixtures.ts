@@ -30,7 +30,7 @@ export const test = base.extend<Options & Fixtures>({
     expectedErrors: [null, { option: true }],
 
     noErrors: [
-        async ({ context, expectedErrors }, use) => {
+        async ({ context, expectedErrors }, provide) => {
             const errors: string[] = [];
             context.on('weberror', thrown => errors.push(String(thrown.error().stack || thrown.error())));
             context.on('console', message => {
@@ -38,7 +38,7 @@ export const test = base.extend<Options & Fixtures>({
                     errors.push(message.text());
                 }
             });
-            await use();
+            await provide();
             expect(
                 errors.filter(error => !expectedErrors?.test(error)),
                 'errors in the page',
@@ -47,10 +47,10 @@ export const test = base.extend<Options & Fixtures>({
         { auto: true },
     ],
 
-    async phone({ page, platform, startTime, zone }, use) {
+    async phone({ page, platform, startTime, zone }, provide) {
         await page.goto(`/?${new URLSearchParams({ platform, now: startTime, zone })}`);
-        await use(phoneOn(page, platform));
+        await provide(phoneOn(page, platform));
     },
-    app: ({ phone }, use) => use(phone.screen.frameLocator('#app')),
-    email: ({ platform }, use) => use(`${platform}-${randomUUID().slice(0, 8)}@example.org`),
+    app: ({ phone }, provide) => provide(phone.screen.frameLocator('#app')),
+    email: ({ platform }, provide) => provide(`${platform}-${randomUUID().slice(0, 8)}@example.org`),
 });
