@@ -45,7 +45,7 @@ export function createApi(baseURL: string, secureStore: SecureStore): Api {
                 replyTo(http.post('/auth/signout', { refreshToken: tokens.refreshToken }));
             }
         },
-        onSignedOut: credentials.onSignedOut,
+        onSignedOut: listener => credentials.onSignedOut(refusal => listener(failureOf(refusal))),
 
         readAccount: since => replyTo(send({ url: '/me', params: { since } })),
         updateAccount: data => replyTo(send({ method: 'put', url: '/me', data })),

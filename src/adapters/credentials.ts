@@ -12,7 +12,7 @@ const isRefused = (error: unknown) => isAxiosError(error) && error.response?.sta
 
 /** Keeps the tokens and sends calls with them, refreshing once when they are refused. */
 export function createCredentials(http: AxiosInstance, secureStore: SecureStore) {
-    const signedOutListeners = new Set<() => void>();
+    const signedOutListeners = new Set<(refusal: unknown) => void>();
     let current: Login | null | undefined;
 
     async function load() {
@@ -28,9 +28,9 @@ export function createCredentials(http: AxiosInstance, secureStore: SecureStore)
         return secureStore.clear();
     }
 
-    async function expire(login: Login | null) {
+    async function expire(login: Login | null, refusal?: unknown) {
         if (login === current) {
-            await drop().finally(() => signedOutListeners.forEach(listener => listener()));
+            await drop().finally(() => signedOutListeners.forEach(listener => listener(refusal)));
         }
     }
 
@@ -69,8 +69,8 @@ export function createCredentials(http: AxiosInstance, secureStore: SecureStore)
                 if (!isRefused(error)) {
                     throw error;
                 }
-                await expire(login);
                 // The first refusal is the one that says why, such as a deleted account.
+                await expire(login, firstError);
                 throw firstError;
             }
         });
@@ -84,7 +84,7 @@ export function createCredentials(http: AxiosInstance, secureStore: SecureStore)
             await secureStore.write(tokens);
             current = { tokens };
         },
-        onSignedOut(listener: () => void) {
+        onSignedOut(listener: (refusal: unknown) => void) {
             signedOutListeners.add(listener);
             return () => {
                 signedOutListeners.delete(listener);

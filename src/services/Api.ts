@@ -11,7 +11,7 @@ export interface Api {
     /** Drops the tokens at once and revokes them if the server can be reached. */
     signOut(): Promise<void>;
     /** Fires when the server has refused a refresh; the tokens are gone by then. */
-    onSignedOut(listener: () => void): () => void;
+    onSignedOut(listener: (cause: ApiFailure) => void): () => void;
 
     readAccount(since?: string): Promise<Reply<Account>>;
     updateAccount(changes: AccountChanges): Promise<Reply<unknown>>;

@@ -1,0 +1,28 @@
+import { blocks } from '../../domain/shieldRecord';
+import type { AccessKind } from '../../services/Blocker';
+import { inTurn, orSay, quietly, type Effect } from '../effect';
+import { selectRecord } from '../selectors';
+import { enforce, readAccess, reconcile } from './record';
+import { readSelection } from './selection';
+
+/** Access may have gone and come back unseen, taking the system's timers with it, so they are always set again. */
+const restoreShield = () =>
+    inTurn('record', async dispatch => {
+        const record = await dispatch(reconcile());
+        if (record && blocks(record.mode)) {
+            await dispatch(enforce(record));
+        }
+    });
+
+export const checkAccess = (): Effect => async (dispatch, getState) => {
+    if ((await dispatch(readAccess())) && selectRecord(getState())) {
+        await dispatch(restoreShield());
+    }
+    await dispatch(readSelection());
+};
+
+export const requestAccess = (kind?: AccessKind) =>
+    orSay('The system didn’t take the request. Try again.', async (dispatch, _, { blocker }) => {
+        await blocker.requestAuth(kind);
+        await dispatch(quietly(checkAccess()));
+    });

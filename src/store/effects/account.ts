@@ -1,0 +1,69 @@
+import { inTurn, orSay, quietly, type Effect } from '../effect';
+import { selectRecord } from '../selectors';
+import { accountDeleted, signedIn, signedOut } from '../slices/device';
+import { completionSeen } from '../slices/session';
+import { toasted } from '../slices/status';
+import { reconcile } from './record';
+import { failureText } from './failureText';
+import { endEarly } from './session';
+import { upload } from './sync';
+
+export const requestCode =
+    (email: string): Effect<boolean> =>
+    async (dispatch, _, { api }) => {
+        const reply = await api.requestCode(email);
+        if (!reply.ok) {
+            dispatch(toasted(failureText(reply.failure)));
+        }
+        return reply.ok;
+    };
+
+export const signIn = (email: string, code: string) =>
+    orSay('This phone’s storage is full. Free some space, then try again.', async (dispatch, _, runtime) => {
+        // The last sign-out must be on disk, or a relaunch would open that account with the new tokens.
+        await runtime.save();
+        const reply = await runtime.api.signIn(email, code);
+        if (!reply.ok) {
+            dispatch(toasted(failureText(reply.failure)));
+            return;
+        }
+        dispatch(signedIn(reply.value.profile.id));
+        dispatch(quietly(async () => runtime.push?.register()));
+        await runtime.reopen(reply.value);
+    });
+
+/** Closes an account that is no longer signed in, unless its session still runs. */
+export const leaveAccount =
+    (): Effect =>
+    async (dispatch, _, { push, reminders, reopen }) => {
+        if (!(await dispatch(inTurn('record', reconcile())))) {
+            await dispatch(quietly(async () => push?.deregister()));
+            await dispatch(quietly(() => reminders.clear()));
+            await reopen();
+        }
+    };
+
+export const signOut = (): Effect => async (dispatch, getState) => {
+    await dispatch(endEarly());
+    if (!selectRecord(getState())) {
+        dispatch(completionSeen());
+        await dispatch(upload());
+        dispatch(signedOut());
+    }
+};
+
+/** Nothing on the phone changes until the server has confirmed. */
+export const deleteAccount = () =>
+    orSay('The account couldn’t be deleted. Try again.', async (dispatch, _, { accountId, api }) => {
+        if ((await dispatch(inTurn('record', reconcile())))?.mode === 'lockin') {
+            return;
+        }
+        const reply = await api.deleteAccount();
+        if (!reply.ok && reply.failure !== 'account_deleted') {
+            dispatch(toasted(failureText(reply.failure)));
+            return;
+        }
+        dispatch(accountDeleted(accountId));
+        await dispatch(endEarly());
+        dispatch(completionSeen());
+    });

@@ -1,0 +1,78 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Account, AccountChanges, Settings, UserProfile } from '../../../common/api';
+import { DEFAULT_GOAL_MIN, DEFAULT_REMINDER_TIME } from '../../../common/limits';
+import { accessRead, accountFetched } from '../events';
+
+interface UserState {
+    profile: UserProfile;
+    settings: Settings;
+    onboarded: boolean;
+    /** The server's copy as last seen. Whatever differs from it is waiting to be uploaded. */
+    onServer: Omit<Account, 'days'>;
+}
+
+const profile: UserProfile = {
+    id: '',
+    authSubject: '',
+    email: '',
+    displayName: '',
+    createdAt: '',
+    theme: 'system',
+    notificationsOn: true,
+};
+
+const settings: Settings = {
+    dailyGoalMin: DEFAULT_GOAL_MIN,
+    reminderTime: DEFAULT_REMINDER_TIME,
+    screenTimeAuth: 'notDetermined',
+    timezone: 'UTC',
+};
+
+const initialState: UserState = {
+    profile,
+    settings,
+    onboarded: false,
+    onServer: { profile, settings, streak: { current: 0, best: 0, lastMetDate: null }, milestones: [] },
+};
+
+export const changedFields = <Fields extends object>(now: Fields, before: Fields) =>
+    Object.fromEntries(
+        Object.entries(now).filter(([field, value]) => value !== before[field as keyof Fields]),
+    ) as Partial<Fields>;
+
+export const userSlice = createSlice({
+    name: 'user',
+    initialState,
+    reducers: {
+        profileEdited(state, { payload }: PayloadAction<AccountChanges['profile']>) {
+            Object.assign(state.profile, payload);
+        },
+        settingsEdited(state, { payload }: PayloadAction<Partial<Settings>>) {
+            Object.assign(state.settings, payload);
+        },
+        onboardingFinished(state) {
+            state.onboarded = true;
+        },
+        changesUploaded({ onServer }, { payload }: PayloadAction<AccountChanges>) {
+            Object.assign(onServer.profile, payload.profile);
+            Object.assign(onServer.settings, payload.settings);
+            Object.assign(onServer.streak, payload.streak);
+            onServer.milestones = payload.milestones ?? onServer.milestones;
+        },
+    },
+    extraReducers: builder =>
+        builder
+            .addCase(accessRead, (state, { payload }) => {
+                state.settings.screenTimeAuth = payload.status;
+            })
+            .addCase(accountFetched, (state, { payload }) => {
+                // Access and zone describe this phone, so another phone's never replace them.
+                const { screenTimeAuth, timezone } = state.settings;
+                const waiting = changedFields(state.settings, state.onServer.settings);
+                state.settings = { ...payload.settings, ...waiting, screenTimeAuth, timezone };
+                state.profile = { ...payload.profile, ...changedFields(state.profile, state.onServer.profile) };
+                state.onServer = payload;
+            }),
+});
+
+export const { profileEdited, settingsEdited, onboardingFinished, changesUploaded } = userSlice.actions;
