@@ -2,9 +2,9 @@
 const ALLOWED_IMPORTS = {
     native: ['adapters'],
     adapters: ['native', 'services', 'domain', 'theme'],
-    navigation: ['screens', 'components', 'hooks', 'context', 'store', 'theme', 'routes.ts'],
+    navigation: ['screens', 'components', 'hooks', 'context', 'store', 'domain', 'theme', 'constants', 'routes.ts'],
     screens: ['components', 'hooks', 'context', 'store', 'services', 'domain', 'theme', 'constants', 'routes.ts'],
-    components: ['context', 'domain', 'theme'],
+    components: ['context', 'domain', 'theme', 'assets'],
     hooks: ['context', 'store', 'services', 'domain'],
     context: ['services', 'theme'],
     store: ['services', 'domain', 'constants'],
@@ -32,7 +32,7 @@ module.exports = {
     root: true,
     extends: ['@react-native', 'plugin:import/typescript'],
     plugins: ['import'],
-    ignorePatterns: ['build/', 'dist/', 'android/', 'ios/', 'vendor/', 'playwright-report/'],
+    ignorePatterns: ['build/', 'dist/', '/android/', '/ios/', '/vendor/', 'playwright-report/'],
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
         'no-console': 'error',

@@ -5,10 +5,25 @@ import type { LiveActivity } from '../services/LiveActivity';
 import { allows, ANDROID_LOOK, type NotifeeLibrary } from './notifee';
 
 export function createActivityKitCard(native: Spec): LiveActivity {
+    // Every call replaces the card, with a flicker, so one that already shows is left alone.
+    let showing: string | null = null;
+
+    async function show(call: 'start' | 'update', card: LiveCard) {
+        const json = JSON.stringify(card);
+        if (json !== showing) {
+            showing = null;
+            showing = (await native[call](json)) ? json : null;
+        }
+        return showing !== null;
+    }
+
     return {
-        start: card => native.start(JSON.stringify(card)),
-        update: card => native.update(JSON.stringify(card)),
-        end: () => native.end(),
+        start: card => show('start', card),
+        update: card => show('update', card),
+        end() {
+            showing = null;
+            return native.end();
+        },
     };
 }
 

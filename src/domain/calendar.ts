@@ -23,6 +23,9 @@ export const isoAt = (at: number) => new Date(at).toISOString();
 
 export const shiftDate = (date: string, days: number) => moment.utc(date).add(days, 'days').format(ISO_DATE);
 
+export const shiftTimeOfDay = (time: string, minutes: number) =>
+    moment.utc(time, 'HH:mm').add(minutes, 'minutes').format('HH:mm');
+
 export const mondayOf = (date: string) => moment.utc(date).startOf('isoWeek').format(ISO_DATE);
 
 export const monthOf = (date: string) => date.slice(0, 7);

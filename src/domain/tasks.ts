@@ -14,3 +14,6 @@ export interface Task {
 }
 
 export type TaskDraft = Pick<Task, 'title' | 'plannedMin'>;
+
+export const tasksOn = (tasks: Task[], date: string | undefined) =>
+    tasks.filter(task => task.date === date).sort((a, b) => a.order - b.order);

@@ -1,4 +1,5 @@
-import type { Range } from '../../common/limits';
+import { SIGN_IN_CODE_LENGTH, type Range } from '../../common/limits';
+import { cleanCode, cleanEmail, isEmail } from '../../common/signIn';
 import { MAX_TITLE_LENGTH } from './tasks';
 
 /** What typed text means, or why it can't be used. */
@@ -61,4 +62,16 @@ export function readLine(typed: string, maxLength: number): Reading<string> {
 export function readTitle(typed: string): Reading<string> {
     const line = readLine(typed, MAX_TITLE_LENGTH);
     return line.problem === undefined && line.value === '' ? { problem: 'Give the task a title.' } : line;
+}
+
+export function readEmail(typed: string): Reading<string> {
+    const value = cleanEmail(typed);
+    return isEmail(value) ? { value } : { problem: 'Enter an e-mail address such as name@example.org.' };
+}
+
+export function readCode(typed: string): Reading<string> {
+    const value = cleanCode(plain(typed));
+    return value.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(value)
+        ? { value }
+        : { problem: `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail.` };
 }

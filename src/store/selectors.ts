@@ -3,8 +3,10 @@ import type { AccountChanges } from '../../common/api';
 import { blankDay } from '../domain/days';
 import type { Tally } from '../domain/milestones';
 import { NOTHING_SELECTED } from '../domain/selection';
+import { blocks } from '../domain/shieldRecord';
 import { allFocusMin, streakOn } from '../domain/streak';
 import { mergedSummaries } from '../domain/summaries';
+import { tasksOn } from '../domain/tasks';
 import { changedFields } from './slices/user';
 import type { RootState } from './state';
 
@@ -23,6 +25,11 @@ export const selectCounts = (state: RootState) => state.account.selection.saved 
 export const selectRecord = (state: RootState) => state.account.session.record;
 export const selectSessionState = (state: RootState) => state.status.sessionState;
 export const selectJustFinished = (state: RootState) => state.account.session.justFinished;
+
+export function selectIsBlocking(state: RootState) {
+    const record = selectRecord(state);
+    return record !== null && blocks(record.mode);
+}
 
 /** From Start until the completion sheet is closed. */
 export const selectInSession = (state: RootState) => selectRecord(state) !== null || selectJustFinished(state) !== null;
@@ -51,10 +58,7 @@ export const selectTodaySessions = createSelector(
     (sessions, today) => sessions.filter(session => session.date === today).reverse(),
 );
 
-export const selectTodayTasks = createSelector(
-    [(state: RootState) => state.account.tasks, selectToday],
-    (tasks, today) => tasks.filter(task => task.date === today).sort((a, b) => a.order - b.order),
-);
+export const selectTodayTasks = createSelector([(state: RootState) => state.account.tasks, selectToday], tasksOn);
 
 export const selectSummaries = createSelector(
     [(state: RootState) => state.status.earlierSummaries.summaries, (state: RootState) => state.account.summaries],

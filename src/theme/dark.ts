@@ -12,5 +12,6 @@ export const dark: Palette = {
     good: '#5BC485',
     caution: '#E8B04B',
     danger: '#F5797D',
+    thumb: '#EAEFEF',
     scrim: 'rgba(0, 0, 0, 0.65)',
 };

@@ -12,5 +12,6 @@ export const light: Palette = {
     good: '#1A6E3C',
     caution: '#855208',
     danger: '#B3262E',
+    thumb: '#FFFFFF',
     scrim: 'rgba(16, 22, 23, 0.45)',
 };

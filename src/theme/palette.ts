@@ -12,6 +12,7 @@ export type Palette = Record<
     | 'good'
     | 'caution'
     | 'danger'
+    | 'thumb'
     | 'scrim',
     string
 >;

@@ -1,6 +1,6 @@
 import { blocks } from '../../domain/shieldRecord';
 import type { AccessKind } from '../../services/Blocker';
-import { inTurn, orSay, quietly, type Effect } from '../effect';
+import { inTurn, quietly, type Effect } from '../effect';
 import { selectRecord } from '../selectors';
 import { enforce, readAccess, reconcile } from './record';
 import { readSelection } from './selection';
@@ -21,8 +21,12 @@ export const checkAccess = (): Effect => async (dispatch, getState) => {
     await dispatch(readSelection());
 };
 
-export const requestAccess = (kind?: AccessKind) =>
-    orSay('The system didn’t take the request. Try again.', async (dispatch, _, { blocker }) => {
-        await blocker.requestAuth(kind);
+export const requestAccess =
+    (kind?: AccessKind): Effect =>
+    async (dispatch, _, { blocker }) => {
+        // The system's own words name the cause, such as a missing passcode.
+        await blocker
+            .requestAuth(kind)
+            .catch((error: Error) => dispatch(toasted(`Access couldn’t be requested. ${error.message}`)));
         await dispatch(quietly(checkAccess()));
-    });
+    };

@@ -67,3 +67,8 @@ export const deleteAccount = () =>
         await dispatch(endEarly());
         dispatch(completionSeen());
     });
+
+export const readStoreAgain =
+    (): Effect =>
+    (_, __, { reopen }) =>
+        reopen();

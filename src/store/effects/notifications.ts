@@ -1,11 +1,10 @@
 import { SECOND } from '../../domain/calendar';
 import { daysAfter, mergedDays } from '../../domain/days';
-import { liveCardOf } from '../../domain/liveCard';
 import { outcomeOf } from '../../domain/outcome';
 import { upcomingReminders } from '../../domain/reminders';
-import { clockText } from '../../domain/wording';
+import { describeSession } from '../describeSession';
 import { quietly, type Effect } from '../effect';
-import { selectDays, selectHasAccess, selectRecord, selectSignedIn } from '../selectors';
+import { selectDays, selectRecord, selectSignedIn } from '../selectors';
 import { observed } from '../slices/status';
 
 /** A reminder this near could be in the past by the time the system gets it, and would then be refused. */
@@ -21,6 +20,16 @@ export const askForNotifications = () =>
     quietly(async (dispatch, _, { reminders }) => {
         dispatch(observed({ notificationsAllowed: await reminders.requestPermission() }));
     });
+
+/** The system asks only once or twice; after that, only its settings can allow them. */
+export const mendNotifications =
+    (): Effect =>
+    async (dispatch, getState, { device }) => {
+        await dispatch(askForNotifications());
+        if (!getState().status.notificationsAllowed) {
+            await device.openSettings();
+        }
+    };
 
 export const updateReminders =
     (): Effect =>
@@ -57,12 +66,6 @@ export const showLiveActivity =
             return liveActivity.end();
         }
 
-        const { skew, uses24Hours } = state.status.clock;
-        const card = liveCardOf(record, {
-            sessionNow: clock.sessionNow(),
-            skew,
-            clockText: at => clockText(at, clock.zone(), uses24Hours),
-            hasAccess: selectHasAccess(state),
-        });
+        const card = describeSession(record, state, clock);
         dispatch(observed({ liveActivityShown: await liveActivity[call](card).catch(() => false) }));
     };

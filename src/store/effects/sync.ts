@@ -1,6 +1,6 @@
 import type { Account } from '../../../common/api';
 import type { ApiFailure } from '../../services/Api';
-import { inTurn, type Effect } from '../effect';
+import { inTurn } from '../effect';
 import { accountFetched } from '../events';
 import { selectDays, selectMaySync, selectToday, selectUnsentChanges } from '../selectors';
 import { dayUploaded } from '../slices/history';

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isoAt } from '../../domain/calendar';
-import type { Task, TaskDraft } from '../../domain/tasks';
+import { tasksOn, type Task, type TaskDraft } from '../../domain/tasks';
 import { dayBegan, entriesArchived, taskTicked } from '../events';
 
 const initialState: Task[] = [];
@@ -19,8 +19,13 @@ export const tasksSlice = createSlice({
         taskEdited: (tasks, { payload }: PayloadAction<TaskDraft & Pick<Task, 'id'>>) =>
             withChanges(tasks, payload.id, payload),
         taskDeleted: (tasks, { payload: id }: PayloadAction<string>) => tasks.filter(task => task.id !== id),
-        tasksReordered: (tasks, { payload: ids }: PayloadAction<string[]>) =>
-            tasks.map(task => ({ ...task, order: ids.indexOf(task.id) })),
+        taskMoved(tasks, { payload: { id, places } }: PayloadAction<{ id: string; places: number }>) {
+            const date = tasks.find(task => task.id === id)?.date;
+            const list = tasksOn(tasks, date);
+            const from = list.findIndex(task => task.id === id);
+            list.splice(Math.max(0, from + places), 0, ...list.splice(from, 1));
+            list.forEach((task, order) => (task.order = order));
+        },
     },
     extraReducers: builder =>
         builder
@@ -35,4 +40,4 @@ export const tasksSlice = createSlice({
             .addCase(entriesArchived, (tasks, { payload: ids }) => tasks.filter(task => !ids.includes(task.id))),
 });
 
-export const { taskAdded, taskEdited, taskDeleted, tasksReordered } = tasksSlice.actions;
+export const { taskAdded, taskEdited, taskDeleted, taskMoved } = tasksSlice.actions;
