@@ -2,6 +2,7 @@ import { blocks } from '../../domain/shieldRecord';
 import type { AccessKind } from '../../services/Blocker';
 import { inTurn, quietly, type Effect } from '../effect';
 import { selectRecord } from '../selectors';
+import { toasted } from '../slices/status';
 import { enforce, readAccess, reconcile } from './record';
 import { readSelection } from './selection';
 
