@@ -1,0 +1,11 @@
+<ImageView xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools"
+    android:layout_width="64dp"
+    android:layout_height="64dp"
+    android:layout_gravity="center"
+    android:background="@drawable/shield_glyph_square"
+    android:importantForAccessibility="no"
+    android:padding="16dp"
+    android:src="@drawable/ic_notification"
+    android:tint="@color/accent"
+    tools:ignore="UseAppTint" />
