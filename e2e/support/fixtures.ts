@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { test as base, expect, type FrameLocator } from '@playwright/test';
 import type { Platform } from '../../dev/phone/state';
 import { phoneOn, type PhoneInHand } from './phone';
+import { userOf, type User } from './steps';
 
 interface Options {
     platform: Platform;
@@ -16,6 +17,7 @@ interface Fixtures {
     phone: PhoneInHand;
     app: FrameLocator;
     email: string;
+    user: User;
     noErrors: void;
 }
 
@@ -53,4 +55,14 @@ export const test = base.extend<Options & Fixtures>({
     },
     app: ({ phone }, provide) => provide(phone.screen.frameLocator('#app')),
     email: ({ platform }, provide) => provide(`${platform}-${randomUUID().slice(0, 8)}@example.org`),
+    user: ({ app, phone, request, email }, provide) => provide(userOf(app, phone, request, email)),
 });
+
+export function onBothPlatforms(declareTests: (platform: Platform) => void) {
+    for (const platform of ['android', 'ios'] as const) {
+        test.describe(platform, () => {
+            test.use({ platform });
+            declareTests(platform);
+        });
+    }
+}

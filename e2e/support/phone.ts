@@ -8,7 +8,7 @@ import type { Platform, Switches } from '../../dev/phone/state';
 /** The dev phone as its holder uses it: the system's screens, and the panel beside them. */
 export function phoneOn(page: Page, platform: Platform) {
     const region = (name: string) => page.getByRole('region', { name, exact: true });
-    const [screen, panel, shield] = [region('Phone'), region('Controls'), region('Shield')];
+    const [screen, panel, shield] = [region('Simulated phone'), region('Controls'), region('Shield')];
     const prompt = page.getByRole('alertdialog', { name: 'System prompt' });
     const picker = page.getByRole('dialog', { name: 'System picker' });
 

@@ -30,7 +30,7 @@ export function Handset() {
 
     return (
         <section
-            aria-label="Phone"
+            aria-label="Simulated phone"
             className={`handset ${platform}`}
             style={{ ...colours, ...fitted(desk.setup.size) }}>
             <div className="status-bar">

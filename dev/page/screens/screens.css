@@ -77,15 +77,14 @@
     flex: none;
     width: 52px;
     border-radius: 23%;
+}
+svg.icon {
     background: var(--quiet);
     fill: none;
     stroke: var(--page);
     stroke-width: 2.2;
     stroke-linecap: round;
     stroke-linejoin: round;
-    &.mark {
-        background: var(--accent);
-    }
 }
 .apps {
     display: grid;
