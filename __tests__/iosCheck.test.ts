@@ -7,7 +7,7 @@ import { join, resolve } from 'node:path';
 const FAULTS = {
     'Hushwall.xcodeproj/project.pbxproj': [
         [/targetProxy = \w+/, `targetProxy = ${'F'.repeat(24)}`, 'which it does not define'],
-        ['path = MarkImage.swift', 'path = Gone.swift', 'Gone.swift is in the project but not on disk'],
+        ['path = LockScreenCard.swift', 'path = Gone.swift', 'Gone.swift is in the project but not on disk'],
         [/\w+ \/\* FrontCamera.swift in Sources \*\/,/, '', 'FrontCamera.swift is in no target'],
         [/\w+ \/\* SessionClock.swift in Sources \*\/,/, '', 'needs ios/Shared/Record/SessionClock.swift'],
         [/\w+ \/\* HushwallMonitor.appex in [\w ]+\*\/,/, '', 'HushwallMonitor needs embedding'],
