@@ -1,7 +1,7 @@
 import { toUnicode } from 'punycode/';
 import { CAUSES, readAddress, type Reading } from './siteAddress';
 import { addSites, hostOf } from './siteCover';
-import { entriesOf, isPageRule, linesOf, unwrapped, withoutComment, type Entry } from './siteEntries';
+import { entriesOf, isPageRule, linesOf, unwrapped, type Entry } from './siteEntries';
 import { counted, grouped } from './wording';
 
 export { addSites, hostOf, isCovered } from './siteCover';
@@ -72,6 +72,13 @@ function refusalsBeside(sites: string[], leftovers: Leftover[], line: string): R
     return phrases.map(({ start, end, cause }) => refusal(line.slice(start, end), cause));
 }
 
+/** The one cause given for a line with no site. Words and numbers often just surround what was meant as one. */
+function mostTelling(leftovers: Leftover[]): string {
+    const causes = leftovers.map(({ cause }) => cause);
+    const unnumbered = causes.filter(cause => cause !== CAUSES.number);
+    return unnumbered.find(cause => cause !== CAUSES.noAddress) ?? unnumbered[0] ?? causes[0] ?? CAUSES.noAddress;
+}
+
 function readLine(typed: string, limits: SiteLimits): ParsedSites {
     if (isPageRule(typed)) {
         return { sites: [], refused: [refusal(typed, 'This ad-block rule doesn’t block a website.')] };
@@ -79,22 +86,20 @@ function readLine(typed: string, limits: SiteLimits): ParsedSites {
     const line = unwrapped(typed);
     const sites: string[] = [];
     const leftovers: Leftover[] = [];
-    for (const entry of entriesOf(line)) {
-        const { site, cause } = readWithin(limits, entry.address);
+    for (const { address, start, end } of entriesOf(line)) {
+        const { site, cause } = readWithin(limits, address);
         if (site === undefined) {
-            leftovers.push({ ...entry, cause });
+            leftovers.push({ address, start, end, cause });
         } else {
             sites.push(site);
         }
     }
-    const telling = leftovers.find(({ cause }) => cause !== CAUSES.noAddress) ?? leftovers[0];
-    if (!telling) {
-        return { sites, refused: [] };
+    if (sites.length > 0) {
+        return { sites, refused: leftovers.length > 0 ? refusalsBeside(sites, leftovers, line) : [] };
     }
-    return {
-        sites,
-        refused: sites.length > 0 ? refusalsBeside(sites, leftovers, line) : [refusal(typed, telling.cause)],
-    };
+    // An empty bullet, an empty row or a ruled line.
+    const isLayout = leftovers.length === 0 && !/[.?!/]/.test(line);
+    return { sites, refused: isLayout ? [] : [refusal(typed, mostTelling(leftovers))] };
 }
 
 /** Reads a typed site or a pasted list. Past a limit it keeps nothing, so that a list is never cut. */
@@ -102,7 +107,7 @@ export function parseSites(text: string, limits: SiteLimits = ANDROID_LIMITS): P
     if (isTooLarge(text)) {
         return wholeListRefused('It is over 1 MB of text. Paste a shorter list.');
     }
-    const lines = linesOf(text).map(line => readLine(withoutComment(line), limits));
+    const lines = linesOf(text).map(line => readLine(line, limits));
     const sites = addSites(
         [],
         lines.flatMap(line => line.sites),
