@@ -1,5 +1,5 @@
 import type { Exercise } from './pose';
-import type { Body } from './repBody';
+import type { Body, Legs } from './repBody';
 import { createSteady } from './repSteady';
 
 /** Follows one exercise, and answers true on the frame that completes a rep. */
@@ -9,18 +9,20 @@ export type RepRule = (body: Body, at: number) => boolean;
 const DEPTH_TOLERANCE = 0.2;
 /** Raising the knees also brings them level with the hips, so the hips must travel this share of that height. */
 const MIN_HIP_TRAVEL = 0.5;
+/** Shares of the standing height at which the body counts as up again, and as down. */
 const RISEN = 0.75;
 const LOWERED = 0.5;
 const MAX_STANDING_LEAN = 30;
 /** Beyond this the body is lying or in a plank. */
 const MAX_LEAN = 75;
-/** In a lunge one thigh stays upright: its knee is lower by more than this share of the torso. */
-const MAX_KNEE_OFFSET = 0.4;
+/** In a lunge or a knee raise one thigh keeps more than this share of its standing height. */
+const MAX_STRAIGHTER_LEG = 0.6;
 /** Hip-to-knee height over torso length for anybody who stands, with the camera anywhere from floor to head height. */
-const STANDING_STRETCH = { min: 0.4, max: 1.2 };
-/** A person's own stretch is learnt quickly and forgotten slowly, so that a slow descent doesn't pass for standing. */
-const LEARN_MS = 200;
+const STANDING_STRETCH = { min: 0.4, max: 1.1 };
+/** A person's stretch is forgotten slowly, so that neither a slow descent nor half a rise passes for standing. */
+const LEARN_MS = 1000;
 const FORGET_MS = 2000;
+const FORGET_WHILE_LOW_MS = 10_000;
 /** Longer than one frame of the slowest camera, and shorter than any real squat or stand. */
 const SQUAT_HOLD_MS = 130;
 /** The time to straighten up fully. After it, walking closer can't make a shallow squat look deep. */
@@ -30,16 +32,26 @@ const STRAIGHTEN_MS = 1500;
 function createStandingStretch() {
     let standing: number | undefined;
     let lastAt = 0;
-    return (stretch: number, isUpright: boolean, at: number) => {
+    return (stretch: number, isUpright: boolean, forgetMs: number, at: number) => {
         if (isUpright && stretch >= STANDING_STRETCH.min) {
             const shown = Math.min(stretch, STANDING_STRETCH.max);
             standing ??= shown;
-            standing += (shown - standing) * Math.min(1, (at - lastAt) / (shown > standing ? LEARN_MS : FORGET_MS));
+            standing += (shown - standing) * Math.min(1, (at - lastAt) / (shown > standing ? LEARN_MS : forgetMs));
         }
         lastAt = at;
         return standing;
     };
 }
+
+interface Bottom {
+    legs: Legs;
+    hipY: number;
+}
+
+const wasFullSquat = ({ legs, hipY }: Bottom, standingHeight: number, standingHipY: number) =>
+    legs.hipHeight < DEPTH_TOLERANCE * standingHeight &&
+    legs.straighterHipHeight < MAX_STRAIGHTER_LEG * standingHeight &&
+    hipY - standingHipY > MIN_HIP_TRAVEL * standingHeight;
 
 /** The lowest point is judged against the stand that follows it, so moving between reps changes nothing. */
 function createSquatRule(): RepRule {
@@ -47,15 +59,15 @@ function createSquatRule(): RepRule {
     const steadyLow = createSteady<boolean>(SQUAT_HOLD_MS);
     let isLow = false;
     let lowAt = -Infinity;
-    let bottom: { hipHeight: number; hipY: number } | null = null;
+    let bottom: Bottom | null = null;
 
     return ({ legs, hipY, torso, lean }, at) => {
         if (!legs) {
             return false;
         }
-        const { hipHeight, straighterHipHeight } = legs;
+        const { hipHeight } = legs;
         const isUpright = lean <= MAX_STANDING_LEAN;
-        const standing = standingStretch(hipHeight / torso, isUpright, at);
+        const standing = standingStretch(hipHeight / torso, isUpright, isLow ? FORGET_WHILE_LOW_MS : FORGET_MS, at);
         if (standing === undefined) {
             return false;
         }
@@ -66,17 +78,13 @@ function createSquatRule(): RepRule {
             lowAt = at;
         }
         if (looksLow) {
-            const isSquatting = lean <= MAX_LEAN && straighterHipHeight - hipHeight <= MAX_KNEE_OFFSET * torso;
-            if (isSquatting && hipHeight < (bottom?.hipHeight ?? Infinity)) {
-                bottom = { hipHeight, hipY };
+            if (lean <= MAX_LEAN && hipHeight < (bottom?.legs.hipHeight ?? Infinity)) {
+                bottom = { legs, hipY };
             }
         } else if (at - lowAt > STRAIGHTEN_MS) {
             bottom = null;
         }
-        if (looksLow || isLow || !bottom) {
-            return false;
-        }
-        const isRep = bottom.hipHeight < DEPTH_TOLERANCE * hipHeight && bottom.hipY - hipY > MIN_HIP_TRAVEL * hipHeight;
+        const isRep = !looksLow && !isLow && bottom !== null && wasFullSquat(bottom, hipHeight, hipY);
         if (isRep) {
             bottom = null;
             lowAt = -Infinity;
