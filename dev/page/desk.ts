@@ -88,7 +88,6 @@ const ticking = setInterval(() => {
     save();
 }, 1000);
 window.addEventListener('pagehide', save);
-window.addEventListener('resize', changed);
 
 declare global {
     interface Window {

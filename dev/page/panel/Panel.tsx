@@ -20,7 +20,7 @@ export const Panel = () => (
     <section aria-label="Controls" className="panel stack">
         <header>
             <h1>{displayName} dev phone</h1>
-            <p>The real app on a simulated phone. Nothing on this computer is blocked.</p>
+            <p>The real app on a simulated phone. It blocks nothing real.</p>
         </header>
         <Group title="Sign-in mail">
             {desk.mail ? (

@@ -12,27 +12,16 @@ import { SystemSettings } from './SystemSettings';
 
 const { phone } = desk;
 
-const MARGINS = 56;
-
-/** In a low window the phone is drawn smaller. The app still lays itself out at the full size. */
-function fitted(size: string) {
-    const [width, height = 0] = size.split('×').map(Number);
-    const scale = Math.min(1, (window.innerHeight - MARGINS) / height);
-    return { width, height, scale, transformOrigin: 'top', marginBottom: (scale - 1) * height };
-}
-
 export function Handset() {
     const { platform, zone, uses24Hours, systemTheme, appTheme } = phone.state;
     const [screen, prompt, draft] = [phone.screen(), phone.prompt(), phone.picker()];
+    const [width, height] = desk.setup.size.split('×').map(Number);
     const inFront = screen === 'hushwall';
     const colours = coloursOf(inFront && appTheme !== 'system' ? appTheme : systemTheme);
     const time = clockText(phone.now(), zoneNamed(zone), uses24Hours);
 
     return (
-        <section
-            aria-label="Simulated phone"
-            className={`handset ${platform}`}
-            style={{ ...colours, ...fitted(desk.setup.size) }}>
+        <section aria-label="Simulated phone" className={`handset ${platform}`} style={{ ...colours, width, height }}>
             <div className="status-bar">
                 <span>{time}</span>
                 <span>{desk.setup.offline ? 'Offline' : 'Wi-Fi'}</span>

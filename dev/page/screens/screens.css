@@ -2,7 +2,8 @@
     display: flex;
     flex: none;
     flex-direction: column;
-    box-sizing: content-box;
+    /* In a low window the phone is shorter, so that its buttons stay in view. */
+    max-height: max(568px, 100vh - 56px);
     overflow: hidden;
     border-radius: 22px;
     outline: 8px solid #2b3233;
