@@ -4,6 +4,8 @@ import { check } from './check';
 const address = (protocol: RegExp, example: string) =>
     z.string().pipe(z.url({ protocol, error: `Not an address like ${example}` }));
 
+const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Not an IP address or range');
+
 const configSchema = z.object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Not an address like postgres://user:password@host/name'),
     TOKEN_SECRET: z.string().min(32),
@@ -15,7 +17,11 @@ const configSchema = z.object({
     AI_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(60).default(20),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-    TRUSTED_PROXIES: z.string().optional(),
+    TRUSTED_PROXIES: z
+        .string()
+        .transform(list => list.split(/\s*,\s*/))
+        .pipe(z.array(network))
+        .optional(),
     SIGN_IN_CALLS_PER_HOUR: z.coerce.number().int().min(1).default(60),
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });

@@ -25,14 +25,19 @@ const within = (trx: Database): PgBoss.Db => ({
     executeSql: (text, values) => trx.executeQuery(CompiledQuery.raw(text, values)),
 });
 
+const bossOn = (pool: Pool, options: PgBoss.ConstructorOptions) =>
+    new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) }, schedule: false, ...options });
+
+export async function installQueue(pool: Pool) {
+    const boss = await bossOn(pool, { supervise: false }).start();
+    await boss.createQueue(NAME);
+    await boss.stop();
+}
+
 /** A job is only an id, so the queue holds nothing about a user. */
 export async function startQueue({ pool, log, jobSeconds, run, tidy }: QueueOptions) {
     const report = (err: unknown) => log.error({ err }, 'Background work failed');
-    const boss = new PgBoss({
-        db: { executeSql: (text, values) => pool.query(text, values) },
-        schedule: false,
-        maintenanceIntervalSeconds: TIDY_SECONDS,
-    });
+    const boss = bossOn(pool, { migrate: false, maintenanceIntervalSeconds: TIDY_SECONDS });
     const stopping = new AbortController();
     const workers = new Set<Promise<void>>();
 
