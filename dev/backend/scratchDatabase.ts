@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { Client } from 'pg';
 
@@ -6,6 +7,9 @@ import { Client } from 'pg';
 const LOCAL_HOST = process.platform === 'linux' ? '/var/run/postgresql' : 'localhost';
 const localUrl = () =>
     `postgres://${encodeURIComponent(userInfo().username)}@${encodeURIComponent(LOCAL_HOST)}/postgres`;
+
+const END_OWN_CONNECTIONS =
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user';
 
 export async function runSql(connectionString: string, statement: string, values?: unknown[]) {
     const client = new Client({ connectionString, connectionTimeoutMillis: 5000 });
@@ -16,6 +20,9 @@ export async function runSql(connectionString: string, statement: string, values
 
 /** Makes an empty database on the PostgreSQL at DATABASE_URL, or on the local one. */
 export async function createScratchDatabase() {
+    if (existsSync('.env')) {
+        process.loadEnvFile();
+    }
     const clusterUrl = process.env.DATABASE_URL || localUrl();
     const name = `hushwall_scratch_${randomBytes(6).toString('hex')}`;
     await runSql(clusterUrl, `create database ${name}`).catch((error: NodeJS.ErrnoException) => {
@@ -29,7 +36,9 @@ export async function createScratchDatabase() {
     return {
         url: url.href,
         async drop() {
-            await runSql(clusterUrl, `drop database ${name} with (force)`);
+            // `with (force)` fails for an ordinary role whenever autovacuum is at work in the database.
+            await runSql(clusterUrl, END_OWN_CONNECTIONS, [name]);
+            await runSql(clusterUrl, `drop database ${name}`);
         },
     };
 }
