@@ -22,7 +22,7 @@ export default defineConfig({
     webServer: {
         command: 'node --import tsx e2e/support/serve.ts',
         cwd: __dirname,
-        wait: { stdout: /Dev phone: (?<e2e_url>\S+)/ },
+        wait: { stdout: /Dev phone: (?<e2e_url>\S+) on (?<e2e_database_url>\S+)\n/ },
         gracefulShutdown: { signal: 'SIGINT', timeout: 15_000 },
         timeout: 180_000,
     },

@@ -16,7 +16,7 @@ async function serve() {
         await build({ logLevel: 'warn', build: { outDir } });
         const backend = await startBackend({ host, port: 0, databaseUrl: database.url });
         const page = await preview({ build: { outDir }, preview: { host, port: 0, proxy: proxyTo(backend.url) } });
-        process.stdout.write(`Dev phone: ${page.resolvedUrls?.local[0]}\n`);
+        process.stdout.write(`Dev phone: ${page.resolvedUrls?.local[0]} on ${database.url}\n`);
         await once(process, 'SIGINT');
         await page.close();
         await backend.close();

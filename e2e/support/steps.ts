@@ -19,7 +19,7 @@ export const THREE_APPS = ['Chirp', 'Loopy', 'Gem Drop'];
 /** What a user does on the app's screens. */
 export function userOf(app: FrameLocator, phone: PhoneInHand, request: APIRequestContext, email: string) {
     const button = (name: string | RegExp) => app.getByRole('button', { name, exact: true });
-    const field = (name: string) => app.getByRole('textbox', { name, exact: true });
+    const field = (name: string) => app.getByLabel(name, { exact: true }).filter({ visible: true });
     const tap = (name: string | RegExp) => button(name).click();
     const openTab = (name: string) => app.getByRole('tab', { name }).click();
     const ios = phone.platform === 'ios';
@@ -76,6 +76,7 @@ export function userOf(app: FrameLocator, phone: PhoneInHand, request: APIReques
         button,
         field,
         tap,
+        confirm: (name: string) => app.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
         openTab,
         readCode,
         signIn,
@@ -93,6 +94,23 @@ export function userOf(app: FrameLocator, phone: PhoneInHand, request: APIReques
             await tap('Finish');
             await phone.answer(notifications ? 'Allow' : 'Deny');
             await expect(button('Start')).toBeVisible();
+        },
+
+        /** Through the clipboard: Chromium takes minutes to type thousands of lines. */
+        async paste(name: string, text: string) {
+            const page = phone.screen.page();
+            await page.context().grantPermissions(['clipboard-write', 'clipboard-read']);
+            await page.evaluate(copied => navigator.clipboard.writeText(copied), text);
+            await field(name).press('ControlOrMeta+V');
+        },
+
+        async addTasks(...titles: string[]) {
+            await openTab('Tasks');
+            for (const title of titles) {
+                await tap('Add task');
+                await field('Title').fill(title);
+                await tap('Save');
+            }
         },
 
         /** From Today to the running session. */

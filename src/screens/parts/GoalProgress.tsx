@@ -15,7 +15,7 @@ export function GoalProgress() {
     return (
         <View style={tw`flex-row items-center gap-4`}>
             <View accessible role="img" aria-label={`${focusMin} of ${goalMin} focus minutes today`}>
-                <Ring size={104} share={focusMin / goalMin} tone={goalMet ? 'good' : 'accent'}>
+                <Ring size={116} share={focusMin / goalMin} tone={goalMet ? 'good' : 'accent'}>
                     <Label size="title" weight="strong" tabular maxFontSizeMultiplier={1.3}>
                         {focusMin}
                     </Label>
@@ -34,7 +34,7 @@ export function GoalProgress() {
                 <View style={tw`flex-row items-center gap-1.5`}>
                     <Flame size={16} color={current > 0 ? colors.caution : colors.quiet} />
                     <Label size="small" tone="quiet" tabular style={tw`shrink`}>
-                        {current > 0 ? `${current}-day streak` : 'Streak: 0 days'}
+                        {current}-day streak
                     </Label>
                 </View>
             </View>

@@ -43,7 +43,7 @@ export function AppsTab({ header, draft, onEdit, apps }: TabProps & { apps: Phon
             header={
                 <>
                     {header}
-                    <Field label="Search apps" {...search.field} />
+                    <Field label="Search apps" placeholder="App name" {...search.field} />
                 </>
             }
             items={search.found}
