@@ -69,6 +69,6 @@ test('every field of every result and event is filled in', () => {
 
 test('Kotlin knows every mode and category', () => {
     const categories = APP_CATEGORIES.map(category => ` to "${category}"`);
-    assertHasAll(kotlin('InstalledApps'), categories);
+    assertHasAll(kotlin('PhoneApps'), categories);
     assertHasAll(kotlin('ShieldRecord'), [`{ ${MODES.join(', ').toUpperCase()} }`]);
 });
