@@ -24,7 +24,13 @@ const replyTo = <Value>(call: Promise<{ data: Value }>): Promise<Reply<Value>> =
     );
 
 export function createApi(baseURL: string, secureStore: SecureStore): Api {
-    const http = axios.create({ baseURL, timeout: TIMEOUT, transitional: { clarifyTimeoutError: true } });
+    const http = axios.create({
+        baseURL,
+        timeout: TIMEOUT,
+        // A proxy's page must not pass for an answer, whatever its status.
+        responseType: 'json',
+        transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
+    });
     const credentials = createCredentials(http, secureStore);
     const { send } = credentials;
 
