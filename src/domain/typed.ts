@@ -19,6 +19,7 @@ const plain = (typed: string) =>
         .normalize('NFKC')
         .replace(INVISIBLE, '')
         .replace(/[\u0660-\u0e59]/g, asciiDigit)
+        .replace(/\s+/g, ' ')
         .trim()
         .toLowerCase();
 
@@ -33,7 +34,7 @@ export function readMinutes(typed: string, { min, max }: Range): Reading<number>
         : { problem: `Enter a whole number from ${min} to ${max} minutes.` };
 }
 
-const TIME_OF_DAY = /^(\d{1,2})(?:[:.h ]?(\d{2}))? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
+const TIME_OF_DAY = /^(\d{1,2})(?:[:.h ]?(\d{2})|h)? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
 
 /** Takes `9`, `9:30 pm`, `21.30` and `0930`; gives `HH:mm`. */
 export function readTimeOfDay(typed: string): Reading<string> {
