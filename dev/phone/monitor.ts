@@ -26,6 +26,18 @@ export function unfinishedSession(core: Core) {
     return { record, blocked: record.mode === 'chill' || lifted ? null : stored.selection };
 }
 
+/** A deadline whose schedules went with revoked access gets a new one, so no shield goes up without an end. */
+function restoreTriggers(core: Core, { endsAt, lifts }: ShieldRecord) {
+    const { intervals } = core.state;
+    const now = sessionTime(core);
+    for (const deadline of [endsAt, ...lifts.map(lift => lift.until)]) {
+        if (deadline > now && !intervals.some(interval => interval.deadline === deadline)) {
+            const start = wallTime(core) + deadline - now + 5000;
+            intervals.push({ name: 'restored', deadline, start, end: start + 15 * 60_000, warningSec: 840 });
+        }
+    }
+}
+
 /** What every trigger does on iOS. Android needs none: it looks at the record whenever a window shows. */
 export function wakeMonitor(core: Core) {
     const session = isIos(core) && core.state.access === 'approved' ? unfinishedSession(core) : null;
@@ -34,6 +46,9 @@ export function wakeMonitor(core: Core) {
         clockLocked: session !== null && session.record.mode !== 'chill',
         removalDenied: session?.record.mode === 'lockin',
     };
+    if (session && session.record.mode !== 'chill' && !core.state.timersRefused) {
+        restoreTriggers(core, session.record);
+    }
 }
 
 /** The wall times, in order, at which iOS will wake its monitor. */
