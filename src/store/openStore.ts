@@ -32,7 +32,7 @@ export type OpenStore = Awaited<ReturnType<typeof openStore>>;
 
 /** Opens the data of whoever owns the running session, or else of whoever is signed in. Never rejects. */
 export async function openStore(services: Services, host: Pick<Runtime, 'queues' | 'reopen'>, handover: Handover) {
-    const { api, blocker, clock } = services;
+    const { api, blocker, clock, push, reminders } = services;
     const troubles: Trouble[] = [];
     let report = (trouble: Trouble): unknown => troubles.push(trouble);
     const storage = createSafeStorage(services.storage, trouble => report(trouble));
@@ -85,6 +85,8 @@ export async function openStore(services: Services, host: Pick<Runtime, 'queues'
     // Tokens go with every sign-out, and with a first run: the keychain outlives an uninstall.
     if (device.signedInAs === null && !troubles.includes('unreadable')) {
         await dispatch(quietly(() => api.signOut()));
+        await dispatch(quietly(() => reminders.clear()));
+        dispatch(quietly(async () => push?.deregister()));
     }
     const { toErase } = device;
     if (toErase !== null && toErase !== accountId) {

@@ -13,6 +13,10 @@ import type { RootState } from './state';
 export const selectSignedIn = ({ device, status }: RootState) =>
     status.accountId !== null && status.accountId === device.signedInAs;
 
+/** The server has deleted the open account, and this phone has yet to wipe it. */
+export const selectDeleted = (state: RootState) =>
+    !selectSignedIn(state) && state.status.accountId !== null && state.status.accountId === state.device.toErase;
+
 /** The tokens in the keychain are this account's. */
 export const selectMaySync = (state: RootState) => selectSignedIn(state) && !state.status.closed;
 

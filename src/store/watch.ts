@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import type { Services } from '../services/Services';
 import { inTurn, quietly, type AppDispatch, type Effect } from './effect';
 import { checkAccess } from './effects/access';
-import { leaveAccount } from './effects/account';
+import { forgetAccount, leaveAccount } from './effects/account';
 import { archivePast, awardMilestones } from './effects/history';
 import { checkNotifications, showLiveActivity, updateReminders } from './effects/notifications';
 import { rethemeShield } from './effects/session';
@@ -13,6 +13,7 @@ import { download, upload } from './effects/sync';
 import { catchUp, checkDeadlines, readClock } from './effects/time';
 import {
     selectDays,
+    selectDeleted,
     selectHasAccess,
     selectInSession,
     selectProfile,
@@ -23,12 +24,12 @@ import {
     selectToday,
     selectUnsentChanges,
 } from './selectors';
-import { accountDeleted, signedOut } from './slices/device';
+import { signedOut } from './slices/device';
 import type { RootState } from './state';
 
 export type AppStore = Pick<Store<RootState>, 'getState' | 'subscribe'> & { dispatch: AppDispatch };
 
-const TICKS_BETWEEN_UPLOAD_TRIES = 30;
+const TICKS_BETWEEN_RETRIES = 30;
 
 const refreshFromServer =
     (options?: { retry: boolean }): Effect =>
@@ -68,15 +69,6 @@ export function watch({ dispatch, getState, subscribe }: AppStore, { api, blocke
         state => [selectRecord(state)?.sessionId],
         () => dispatch(readClock()),
     );
-    keep(
-        state => [selectProfile(state).theme],
-        state => {
-            device.applyTheme(selectProfile(state).theme);
-            if (selectRecord(state)) {
-                run(rethemeShield());
-            }
-        },
-    );
 
     let cardSessionId = selectRecord(getState())?.sessionId;
     keep(
@@ -87,19 +79,32 @@ export function watch({ dispatch, getState, subscribe }: AppStore, { api, blocke
             return inTurn('liveActivity', showLiveActivity(cardSessionId === shownBefore ? 'update' : 'start'));
         }),
     );
-    keep(
-        state => [
-            selectSignedIn(state),
-            state.account.user.onboarded,
-            selectProfile(state).notificationsOn,
-            selectSettings(state),
-            selectDays(state),
-            selectRecord(state),
-            state.status.clock,
-            state.status.notificationsAllowed,
-        ],
-        coalesced(() => inTurn('reminders', updateReminders())),
-    );
+
+    // The blank state that stands in for unread data says nothing about the user's choices.
+    if (!getState().status.troubles.includes('unreadable')) {
+        keep(
+            state => [selectProfile(state).theme],
+            state => {
+                device.applyTheme(selectProfile(state).theme);
+                if (selectRecord(state)) {
+                    run(rethemeShield());
+                }
+            },
+        );
+        keep(
+            state => [
+                selectSignedIn(state),
+                state.account.user.onboarded,
+                selectProfile(state).notificationsOn,
+                selectSettings(state),
+                selectDays(state),
+                selectRecord(state),
+                state.status.clock,
+                state.status.notificationsAllowed,
+            ],
+            coalesced(() => inTurn('reminders', updateReminders())),
+        );
+    }
 
     const { accountId } = getState().status;
     if (accountId === null) {
@@ -109,27 +114,38 @@ export function watch({ dispatch, getState, subscribe }: AppStore, { api, blocke
     const leaveIfDue = () => !selectSignedIn(getState()) && !selectInSession(getState()) && run(leaveAccount());
     const checkPermissions = () => [checkAccess(), checkNotifications()].forEach(run);
     const uploadSoon = coalesced(upload);
+    const saveAgain = () => run((_, __, { save }) => save());
+    const retryWaiting = () => {
+        uploadSoon();
+        leaveIfDue();
+    };
     let ticks = 0;
 
     stops.push(
-        api.onSignedOut(cause => dispatch(cause === 'account_deleted' ? accountDeleted(accountId) : signedOut())),
+        api.onSignedOut(cause => (cause === 'account_deleted' ? run(forgetAccount()) : dispatch(signedOut()))),
         blocker.onAccessChange(() => run(checkAccess())),
         clock.onChange(() => run(catchUp())),
         clock.onTick(() => {
             run(checkDeadlines());
-            if (++ticks % TICKS_BETWEEN_UPLOAD_TRIES === 0) {
-                uploadSoon();
+            if (++ticks % TICKS_BETWEEN_RETRIES === 0) {
+                if (getState().status.troubles.includes('unsaved')) {
+                    saveAgain();
+                }
+                retryWaiting();
             }
         }),
         device.onForeground(() => {
             run(catchUp());
             checkPermissions();
-            uploadSoon();
-            leaveIfDue();
+            saveAgain();
+            retryWaiting();
         }),
         ...(push ? [push.onMessage(() => run(refreshFromServer()))] : []),
     );
 
+    if (selectDeleted(getState())) {
+        run(forgetAccount());
+    }
     checkPermissions();
     keep(
         state => [selectTally(state)],

@@ -1,5 +1,5 @@
 import { inTurn, orSay, quietly, type Effect } from '../effect';
-import { selectRecord } from '../selectors';
+import { selectMaySync } from '../selectors';
 import { accountDeleted, signedIn, signedOut } from '../slices/device';
 import { completionSeen } from '../slices/session';
 import { toasted } from '../slices/status';
@@ -19,7 +19,7 @@ export const requestCode =
     };
 
 export const signIn = (email: string, code: string) =>
-    orSay('This phone’s storage is full. Free some space, then try again.', async (dispatch, _, runtime) => {
+    orSay(failureText('unsaved'), async (dispatch, _, runtime) => {
         // The last sign-out must be on disk, or a relaunch would open that account with the new tokens.
         await runtime.save();
         const reply = await runtime.api.signIn(email, code);
@@ -35,26 +35,38 @@ export const signIn = (email: string, code: string) =>
 /** Closes an account that is no longer signed in, unless its session still runs. */
 export const leaveAccount =
     (): Effect =>
-    async (dispatch, _, { push, reminders, reopen }) => {
+    async (dispatch, _, { reopen }) => {
         if (!(await dispatch(inTurn('record', reconcile())))) {
-            await dispatch(quietly(async () => push?.deregister()));
-            await dispatch(quietly(() => reminders.clear()));
             await reopen();
         }
     };
 
-export const signOut = (): Effect => async (dispatch, getState) => {
-    await dispatch(endEarly());
-    if (!selectRecord(getState())) {
+export const signOut = () =>
+    orSay('You couldn’t be signed out. Check that the phone has free space, then try again.', async dispatch => {
+        await dispatch(endEarly());
+        if (!(await dispatch(inTurn('record', reconcile())))) {
+            dispatch(completionSeen());
+            await dispatch(upload());
+            dispatch(signedOut());
+        }
+    });
+
+/** For an account that the server has deleted. Only Lock-in makes the wipe wait. */
+export const forgetAccount =
+    (): Effect =>
+    async (dispatch, _, { accountId }) => {
+        dispatch(accountDeleted(accountId));
+        await dispatch(endEarly());
         dispatch(completionSeen());
-        await dispatch(upload());
-        dispatch(signedOut());
-    }
-};
+    };
 
 /** Nothing on the phone changes until the server has confirmed. */
 export const deleteAccount = () =>
-    orSay('The account couldn’t be deleted. Try again.', async (dispatch, _, { accountId, api }) => {
+    orSay('The account couldn’t be deleted. Try again.', async (dispatch, getState, { api }) => {
+        if (!selectMaySync(getState())) {
+            dispatch(toasted(failureText('unauthorized')));
+            return;
+        }
         if ((await dispatch(inTurn('record', reconcile())))?.mode === 'lockin') {
             return;
         }
@@ -63,9 +75,7 @@ export const deleteAccount = () =>
             dispatch(toasted(failureText(reply.failure)));
             return;
         }
-        dispatch(accountDeleted(accountId));
-        await dispatch(endEarly());
-        dispatch(completionSeen());
+        await dispatch(forgetAccount());
     });
 
 export const readStoreAgain =

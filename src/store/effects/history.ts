@@ -61,8 +61,10 @@ export const archivePast =
     async (dispatch, getState, { archive }) => {
         const today = selectToday(getState());
         const { history, tasks } = getState().account;
-        const pastSessions = history.sessions.filter(session => session.date < today);
-        const pastTasks = tasks.filter(task => task.done && task.date < today);
+        // Travel west can make yesterday today again.
+        const yesterday = shiftDate(today, -1);
+        const pastSessions = history.sessions.filter(session => session.date < yesterday);
+        const pastTasks = tasks.filter(task => task.done && task.date < yesterday);
 
         for (const month of monthsOf([...pastSessions, ...pastTasks])) {
             const sessions = within(month, pastSessions);

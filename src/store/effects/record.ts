@@ -3,7 +3,7 @@ import { stateAt } from '../../domain/session';
 import { blocks, isOver, liftAt, type ShieldRecord } from '../../domain/shieldRecord';
 import { quietly, type Effect } from '../effect';
 import { accessRead, recordMirrored, sessionFinished } from '../events';
-import { selectGoalMin, selectRecord } from '../selectors';
+import { selectDeleted, selectGoalMin, selectRecord } from '../selectors';
 import { observed, troubleMet } from '../slices/status';
 import { reopenMonthsOf } from './history';
 
@@ -62,7 +62,8 @@ export const follow =
             }
             await dispatch(addToHistory(record));
         }
-        await save();
+        // A full disk must not hold up the wipe of a deleted account.
+        await dispatch(selectDeleted(getState()) ? quietly(save) : save);
         await blocker.removeShield();
     };
 

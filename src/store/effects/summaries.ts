@@ -1,11 +1,10 @@
-import { SECOND } from '../../domain/calendar';
+import { mondayOf, SECOND } from '../../domain/calendar';
 import { hadSession, weekBefore } from '../../domain/summaries';
-import type { ApiFailure } from '../../services/Api';
 import { inTurn, type Effect } from '../effect';
-import { selectDays, selectMaySync, selectSummaries, selectToday } from '../selectors';
+import { selectDays, selectMaySync, selectRecord, selectSummaries, selectToday } from '../selectors';
 import { observed, toasted } from '../slices/status';
 import { summariesFetched, summaryRequested, summaryWithdrawn, waitingGivenUp } from '../slices/summaries';
-import { failureText } from './failureText';
+import { failureText, type Failure } from './failureText';
 import { upload } from './sync';
 
 const POLL_EVERY = 1.5 * SECOND;
@@ -33,7 +32,7 @@ const fetchUntilSettled =
     };
 
 const generate =
-    (weekStart: string): Effect<ApiFailure | null> =>
+    (weekStart: string): Effect<Failure | null> =>
     async (dispatch, _, { api }) => {
         dispatch(summaryRequested(weekStart));
         let failure = await dispatch(upload());
@@ -58,8 +57,12 @@ export const updateSummaries = ({ retry = false } = {}) =>
         const state = getState();
         const { summaries } = state.account;
         const lastWeek = weekBefore(selectToday(state));
+        const record = selectRecord(state);
+        const stillCounting = record !== null && mondayOf(record.startDate) === lastWeek;
         const missing =
-            hadSession(selectDays(state), lastWeek) && summaries.every(known => known.weekStart !== lastWeek);
+            !stillCounting &&
+            hadSession(selectDays(state), lastWeek) &&
+            summaries.every(known => known.weekStart !== lastWeek);
         const due = missing ? lastWeek : retry && summaries.find(known => known.status === 'failed')?.weekStart;
         if (due) {
             await dispatch(generate(due));
@@ -77,6 +80,10 @@ export const requestSummary = (weekStart: string) =>
 export const fetchEarlierSummaries =
     (): Effect =>
     async (dispatch, getState, { api }) => {
+        if (!selectMaySync(getState())) {
+            dispatch(toasted(failureText('unauthorized')));
+            return;
+        }
         const known = selectSummaries(getState());
         const reply = await api.listSummaries(known.at(-1)?.weekStart);
         dispatch(

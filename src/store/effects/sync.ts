@@ -1,14 +1,17 @@
 import type { Account } from '../../../common/api';
-import type { ApiFailure } from '../../services/Api';
 import { inTurn } from '../effect';
 import { accountFetched } from '../events';
-import { selectDays, selectMaySync, selectToday, selectUnsentChanges } from '../selectors';
-import { dayUploaded } from '../slices/history';
+import { selectDays, selectMaySync, selectProfile, selectToday, selectUnsentChanges } from '../selectors';
+import { dayUploaded, goalLearned } from '../slices/history';
 import { changesUploaded } from '../slices/user';
+import type { Failure } from './failureText';
 import { firstLoadedDate, judgeToday, takeDays } from './history';
 
 export const takeAccount = ({ days, ...account }: Account) =>
-    inTurn('record', dispatch => {
+    inTurn('record', (dispatch, getState) => {
+        if (selectProfile(getState()).id === '') {
+            dispatch(goalLearned(account.settings.dailyGoalMin));
+        }
         dispatch(accountFetched(account));
         return dispatch(takeDays(days));
     });
@@ -31,13 +34,19 @@ export const download = () =>
 
 /** Sends whatever waits, and gives the failure that stopped it, if one did. */
 export const upload = () =>
-    inTurn<ApiFailure | null>('sync', async (dispatch, getState, { api }) => {
+    inTurn<Failure | null>('sync', async (dispatch, getState, { api, save }) => {
         while (selectMaySync(getState())) {
             const [date = ''] = getState().account.history.unsentDates;
             const day = selectDays(getState())[date];
             const changes = selectUnsentChanges(getState());
 
             if (day) {
+                try {
+                    // A session that reached the server but not the disk would be added to its day a second time.
+                    await save();
+                } catch {
+                    return 'unsaved';
+                }
                 const reply = await api.putDay(day);
                 // A day that the server will never take must not hold up the rest.
                 if (!reply.ok && reply.failure !== 'invalid_request') {

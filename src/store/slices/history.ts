@@ -5,6 +5,7 @@ import { blankDay, daysAfter, mergedDays, revisedDay, type Days } from '../../do
 import type { ExerciseSet, Session } from '../../domain/outcome';
 import type { MonthDigests } from '../../domain/streak';
 import { entriesArchived, sessionFinished, taskTicked } from '../events';
+import { troubleMet } from './status';
 
 /** The recent past. A month's days are either all in `days` or all under its own key, with a digest here. */
 interface HistoryState {
@@ -45,6 +46,12 @@ export const historySlice = createSlice({
                 put(state, revisedDay(day, { goalMin }, now));
             }
         },
+        /** A new or rebuilt store judges its days by the default goal until it has seen the account's. */
+        goalLearned(state, { payload: goalMin }: PayloadAction<number>) {
+            for (const day of Object.values(state.days)) {
+                state.days[day.date] = revisedDay(day, { goalMin }, 0);
+            }
+        },
         dayUploaded(state, { payload: { sent, winner } }: PayloadAction<{ sent: DayStat; winner: DayStat }>) {
             if (state.days[sent.date]?.updatedAt === sent.updatedAt) {
                 state.unsentDates = state.unsentDates.filter(date => date !== sent.date);
@@ -77,10 +84,16 @@ export const historySlice = createSlice({
                 const day = state.days[date] ?? blankDay(date, goalMin);
                 put(state, revisedDay(day, { tasksDone: Math.max(0, day.tasksDone + (done ? 1 : -1)) }, now));
             })
+            .addCase(troubleMet, (state, { payload }) => {
+                // Only a download of all days brings back a month that was set aside.
+                if (payload === 'damaged') {
+                    state.fetchedOn = null;
+                }
+            })
             .addCase(entriesArchived, (state, { payload: ids }) => {
                 state.sessions = state.sessions.filter(session => !ids.includes(session.id));
                 state.exerciseSets = state.exerciseSets.filter(set => !ids.includes(set.id));
             }),
 });
 
-export const { todayJudged, dayUploaded, daysFetched, monthsClosed, monthReopened } = historySlice.actions;
+export const { todayJudged, goalLearned, dayUploaded, daysFetched, monthsClosed, monthReopened } = historySlice.actions;
