@@ -38,10 +38,12 @@
         </intent>
     </queries>
 
+    <!-- React Navigation does not support predictive back. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
+        android:enableOnBackInvokedCallback="false"
         android:fullBackupContent="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
