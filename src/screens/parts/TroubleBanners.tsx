@@ -22,6 +22,9 @@ const WORDS: Record<Trouble, { title: string; text: string }> = {
     },
 };
 
+/** The other two last, and their banners go only when they do. */
+const isPast = (trouble: Trouble) => trouble === 'damaged' || trouble === 'recordLost';
+
 export function TroubleBanners() {
     const dispatch = useAppDispatch();
     return useAppSelector(state => state.status.troubles).map(trouble => (
@@ -30,7 +33,7 @@ export function TroubleBanners() {
             icon={CircleAlert}
             tone="danger"
             {...WORDS[trouble]}
-            action={{ label: 'Dismiss', onPress: () => dispatch(troubleOver(trouble)) }}
+            action={isPast(trouble) ? { label: 'Dismiss', onPress: () => dispatch(troubleOver(trouble)) } : undefined}
         />
     ));
 }

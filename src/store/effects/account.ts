@@ -42,14 +42,19 @@ export const leaveAccount =
     };
 
 export const signOut = () =>
-    orSay('You couldn’t be signed out. Check that the phone has free space, then try again.', async dispatch => {
-        await dispatch(endEarly());
-        if (!(await dispatch(inTurn('record', reconcile())))) {
-            dispatch(completionSeen());
-            await dispatch(upload());
-            dispatch(signedOut());
-        }
-    });
+    orSay(
+        'You couldn’t be signed out. Check that the phone has free space, then try again.',
+        async (dispatch, _, { save }) => {
+            // What is not on disk would go with the store.
+            await save();
+            await dispatch(endEarly());
+            if (!(await dispatch(inTurn('record', reconcile())))) {
+                dispatch(completionSeen());
+                await dispatch(upload());
+                dispatch(signedOut());
+            }
+        },
+    );
 
 /** For an account that the server has deleted. Only Lock-in makes the wipe wait. */
 export const forgetAccount =
