@@ -40,6 +40,9 @@ p {
 time {
     font-variant-numeric: tabular-nums;
 }
+[type='checkbox'] {
+    flex: none;
+}
 button,
 input,
 select {
