@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -18,15 +19,18 @@ export function App({ services }: { services: Services }) {
     // Until the store is open the native window shows, already in the stored theme.
     return (
         <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <CurrentServices value={services}>
-                    {open && (
-                        <Provider key={open.serial} store={open.store}>
-                            <Shell />
-                        </Provider>
-                    )}
-                </CurrentServices>
-            </SafeAreaProvider>
+            {/* One for all screens: a screen's own would miss a keyboard that stayed up from the one before. */}
+            <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                    <CurrentServices value={services}>
+                        {open && (
+                            <Provider key={open.serial} store={open.store}>
+                                <Shell />
+                            </Provider>
+                        )}
+                    </CurrentServices>
+                </SafeAreaProvider>
+            </KeyboardAvoidingView>
         </GestureHandlerRootView>
     );
 }

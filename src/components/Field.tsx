@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useLook } from '../context/theme';
 import { Label } from './Label';
 import { Problem } from './Problem';
+import { BringIntoView } from './Scroller';
 
 interface Props extends TextInputProps {
     label: string;
@@ -14,13 +15,21 @@ interface Props extends TextInputProps {
 export function Field({ label, problem, before, after, style, onBlur, ...input }: Props) {
     const { tw, colors, scheme } = useLook();
     const [focused, setFocused] = useState(false);
+    const frame = useRef<View>(null);
+    const bringIntoView = useContext(BringIntoView);
+    useEffect(() => {
+        if (focused && frame.current) {
+            bringIntoView(frame.current);
+        }
+    }, [focused, problem, bringIntoView]);
+
     const box = tw.style(
         'min-h-11 min-w-0 flex-1 rounded-control border border-line bg-surface px-3 py-2.5 font-regular text-[15px] text-ink',
         { 'border-accent': focused, 'border-danger': problem !== undefined },
         { outlineWidth: 0, outlineStyle: 'solid' },
     );
     return (
-        <View style={tw`gap-1.5`}>
+        <View ref={frame} style={tw`gap-1.5`}>
             <Label aria-hidden size="small" weight="mid" tone="quiet">
                 {label}
             </Label>

@@ -1,28 +1,13 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../context/theme';
 import { Button, type ButtonProps } from './Button';
 import { Label } from './Label';
+import { useModalTurn } from './modalTurn';
 import { Rise } from './Rise';
+import { Scroller } from './Scroller';
 import { Toasts } from './Toasts';
-
-const waiting: (() => void)[] = [];
-
-/** iOS presents one modal at a time, so a later one waits until those before it have closed. */
-function useTurn() {
-    const [due, setDue] = useState(false);
-    useEffect(() => {
-        const show = () => setDue(true);
-        waiting.push(show);
-        waiting[0]?.();
-        return () => {
-            waiting.splice(waiting.indexOf(show), 1);
-            waiting[0]?.();
-        };
-    }, []);
-    return due;
-}
 
 export interface OverlayProps {
     title: string;
@@ -37,23 +22,29 @@ export interface OverlayProps {
 
 export function Overlay({ title, text, actions, sheet, onClose, children }: OverlayProps) {
     const { tw } = useLook();
-    const { top, bottom } = useSafeAreaInsets();
+    const { top, bottom, left, right } = useSafeAreaInsets();
+    const clear = {
+        paddingTop: top + 8,
+        paddingBottom: sheet ? 0 : bottom + 8,
+        paddingLeft: left,
+        paddingRight: right,
+    };
     const place = sheet
         ? tw.style('mt-auto rounded-t-card border-t', { paddingBottom: bottom })
         : tw.style('mx-4 my-auto rounded-card border');
 
     return (
         <Modal
-            visible={useTurn()}
+            visible={useModalTurn()}
             aria-label={title}
             transparent
             statusBarTranslucent
             navigationBarTranslucent
             onRequestClose={onClose}>
             <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-scrim`}>
-                <View style={tw.style('flex-1', { paddingTop: top + 8, paddingBottom: sheet ? 0 : bottom + 8 })}>
+                <View style={[tw`flex-1`, clear]}>
                     <Rise style={[tw`shrink border-line bg-surface`, place]}>
-                        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-4 p-4`}>
+                        <Scroller contentContainerStyle={tw`gap-4 p-4`}>
                             <View style={tw`gap-1`}>
                                 <Label role="heading" size={sheet ? 'title' : 'lead'} weight="strong">
                                     {title}
@@ -66,7 +57,7 @@ export function Overlay({ title, text, actions, sheet, onClose, children }: Over
                                     <Button key={action.label} {...action} />
                                 ))}
                             </View>
-                        </ScrollView>
+                        </Scroller>
                     </Rise>
                 </View>
             </KeyboardAvoidingView>

@@ -4,6 +4,7 @@ import { useLook } from '../context/theme';
 import { Label } from './Label';
 import { Row, type RowProps } from './Row';
 import { RowFrame } from './RowFrame';
+import { Scroller } from './Scroller';
 
 interface Props<Item> {
     items: readonly Item[];
@@ -36,7 +37,7 @@ export function RowList<Item>({ items, rowOf, keyOf, emptyText, header, footer }
             windowSize={5}
             // Clipping would take the focus from a field in the header.
             removeClippedSubviews={false}
-            keyboardShouldPersistTaps="handled"
+            renderScrollComponent={scroll => <Scroller {...scroll} />}
             contentContainerStyle={tw`px-4 pb-4 pt-2`}
         />
     );

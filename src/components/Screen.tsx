@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useLook } from '../context/theme';
 import { GlyphButton } from './GlyphButton';
@@ -15,31 +15,28 @@ interface Props {
     children: ReactNode;
 }
 
-/** A page that stays clear of the system bars and the keyboard. */
+/** A page that stays clear of the system bars. */
 export function Screen({ title, caption, onBack, action, children }: Props) {
     const { tw } = useLook();
     return (
-        // Android draws edge to edge, so there too the keyboard no longer resizes the window.
-        <KeyboardAvoidingView role="main" behavior="padding" style={tw`flex-1 bg-page`}>
-            <SafeAreaView style={tw`flex-1`}>
-                {title !== undefined && (
-                    <View style={tw`flex-row items-center gap-3 px-4 pb-2 pt-3`}>
-                        {onBack && <GlyphButton icon={ArrowLeft} label="Back" onPress={onBack} />}
-                        <View style={tw`flex-1`}>
-                            <Label role="heading" size="title" weight="strong">
-                                {title}
+        <SafeAreaView role="main" style={tw`flex-1 bg-page`}>
+            {title !== undefined && (
+                <View style={tw`flex-row items-center gap-3 px-4 pb-2 pt-3`}>
+                    {onBack && <GlyphButton icon={ArrowLeft} label="Back" onPress={onBack} />}
+                    <View style={tw`flex-1`}>
+                        <Label role="heading" size="title" weight="strong">
+                            {title}
+                        </Label>
+                        {caption !== undefined && (
+                            <Label size="small" tone="quiet">
+                                {caption}
                             </Label>
-                            {caption !== undefined && (
-                                <Label size="small" tone="quiet">
-                                    {caption}
-                                </Label>
-                            )}
-                        </View>
-                        {action}
+                        )}
                     </View>
-                )}
-                {children}
-            </SafeAreaView>
-        </KeyboardAvoidingView>
+                    {action}
+                </View>
+            )}
+            {children}
+        </SafeAreaView>
     );
 }
