@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -25,7 +26,26 @@ const config: ToastConfig = { message: ({ text1, isVisible }) => isVisible && <M
 
 export const showToast = (text1: string) => Toast.show({ text1 });
 
+const hosts: ((newest: boolean) => void)[] = [];
+const tellHosts = () => hosts.forEach(tell => tell(tell === hosts.at(-1)));
+
+/** The library shows a toast in whichever host rendered last, which may be the one under a modal. */
+function useIsNewestHost() {
+    const [newest, setNewest] = useState(true);
+    useEffect(() => {
+        hosts.push(setNewest);
+        tellHosts();
+        return () => {
+            hosts.splice(hosts.indexOf(setNewest), 1);
+            tellHosts();
+        };
+    }, []);
+    return newest;
+}
+
 export function Toasts() {
     const { top } = useSafeAreaInsets();
-    return <Toast type="message" config={config} topOffset={top + 8} visibilityTime={SHOWN_FOR_MS} />;
+    return (
+        useIsNewestHost() && <Toast type="message" config={config} topOffset={top + 8} visibilityTime={SHOWN_FOR_MS} />
+    );
 }
