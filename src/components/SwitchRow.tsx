@@ -14,7 +14,8 @@ export function SwitchRow({ on, onChange, ...row }: Props) {
     return (
         <Row {...row}>
             <Switch
-                aria-label={row.title}
+                // A phone's switch ignores `aria-label`.
+                accessibilityLabel={row.title}
                 value={on}
                 onValueChange={onChange}
                 trackColor={{ false: colors.quiet, true: colors.accent }}

@@ -14,6 +14,8 @@ export function Touchable({ style, ...pressable }: TouchableProps) {
     return (
         <Pressable
             role="button"
+            // Or Android fades the border, fill and label one by one, and each shows through the next.
+            needsOffscreenAlphaCompositing
             {...pressable}
             style={({ pressed }) => [
                 style,
