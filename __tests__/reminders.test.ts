@@ -32,6 +32,15 @@ describe.each(PLATFORMS)('reminders on %s', platform => {
         expect(heardWithin(app, 72)).toEqual(['daily 10 18:00', 'daily 11 18:00', 'daily 12 18:00']);
     });
 
+    test('outlast one whose time passes while it is being set', async () => {
+        const app = await ready();
+        await app.during(
+            () => app.run(settingsEdited({ reminderTime: '10:01' })),
+            call => call === 'notifee.createChannel' && app.phone.passTime(120_000),
+        );
+        expect(heardWithin(app, 48)).toEqual(['daily 11 10:01', 'daily 12 10:01']);
+    });
+
     test('warn at 20:00 only while there is a streak to lose', async () => {
         const app = await ready(ON_A_STREAK);
         expect(heardWithin(app, 48)).toEqual(['daily 10 18:00', 'streak 10 20:00', 'daily 11 18:00']);
