@@ -4,7 +4,7 @@ import type { PhoneParts } from '../../src/adapters/services';
 import type { PushChannel } from '../../src/services/PushChannel';
 import { requestPermission } from './access';
 import { abilities, blockerCalls } from './blocker';
-import { isIos, listen, show, wallTime, type AppEvent, type Core, type Process } from './core';
+import { emit, isIos, listen, show, wallTime, type AppEvent, type Core, type Process } from './core';
 import { sessionTime } from './monitor';
 import { liveActivityCalls, NOTIFEE_CONSTANTS, notifeeCalls } from './notifications';
 import { KEYCHAIN_CONSTANTS, keychainCalls, storeCalls } from './storage';
@@ -73,6 +73,7 @@ export function launch(core: Core, apiUrl: string): LaunchParts {
             applyTheme(theme) {
                 if (alive()) {
                     state.appTheme = theme as ThemeChoice;
+                    emit(core, 'theme');
                     core.changed();
                 }
             },
@@ -88,7 +89,10 @@ export function launch(core: Core, apiUrl: string): LaunchParts {
             addEventListener: (_type, listener) =>
                 on('appState')(() => listener(core.screen === 'hushwall' ? 'active' : 'background')),
         },
-        Appearance: { getColorScheme: () => state.systemTheme, addChangeListener: on('theme') },
+        Appearance: {
+            getColorScheme: () => (state.appTheme === 'system' ? state.systemTheme : state.appTheme),
+            addChangeListener: on('theme'),
+        },
         Linking: bridged('Linking', {
             openSettings: async () => show(core, 'settings'),
             async openURL(url: string) {
