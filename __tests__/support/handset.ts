@@ -54,6 +54,14 @@ export function createHandset({ platform = 'android', at = '2026-03-10T10:00+01:
         }
     }
 
+    /** Kills the app if it runs, and gives the services of its next run. */
+    function freshServices() {
+        jest.clearAllTimers();
+        axios.defaults.adapter = networkOf(++launches);
+        const parts = alterParts(phone.launch());
+        return { ...createServices(parts), push: parts.push };
+    }
+
     return {
         phone,
         server,
@@ -61,14 +69,12 @@ export function createHandset({ platform = 'android', at = '2026-03-10T10:00+01:
         calls,
         toasts,
         settle,
+        freshServices,
         state: () => store.getState(),
 
         /** Kills the app first if it runs. */
         async launch() {
-            jest.clearAllTimers();
-            axios.defaults.adapter = networkOf(++launches);
-            const parts = alterParts(phone.launch());
-            runStores({ ...createServices(parts), push: parts.push }, opened => {
+            runStores(freshServices(), opened => {
                 let lastToast = null;
                 store = opened;
                 opened.subscribe(() => {
