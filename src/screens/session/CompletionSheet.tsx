@@ -44,11 +44,8 @@ export function CompletionSheet() {
             {blocks(mode) && (
                 <Card style={tw`flex-row`}>
                     <Figure label="Counted" value={`${session.focusMinCounted} min`} />
-                    {mode === 'sweat' ? (
-                        <Figure label="Unlocks earned" value={`${session.earnedUnlockMin} min`} />
-                    ) : (
-                        <Figure label="On breaks" value={`${session.breakMinUsed} min`} />
-                    )}
+                    {mode === 'focus' && <Figure label="On breaks" value={`${session.breakMinUsed} min`} />}
+                    {mode === 'sweat' && <Figure label="Unlocks earned" value={`${session.earnedUnlockMin} min`} />}
                 </Card>
             )}
             <Card>

@@ -5,8 +5,9 @@ import type { Mode } from '../../../common/kinds';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { Play } from '../../components/icons';
+import { showToast } from '../../components/Toasts';
 import { itemCount } from '../../domain/selection';
-import type { SessionPlan } from '../../domain/session';
+import { SESSION_MINUTES, type SessionPlan } from '../../domain/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { beginSession } from '../../store/effects/session';
 import { selectCounts, selectRecord } from '../../store/selectors';
@@ -35,6 +36,8 @@ export function StartBar({ mode, commitDuration }: Props) {
     function start() {
         const plannedMin = commitDuration();
         if (plannedMin === undefined) {
+            // The field and its message may be scrolled out of sight.
+            showToast(`Check the duration. A session lasts ${SESSION_MINUTES.min} to ${SESSION_MINUTES.max} minutes.`);
             return undefined;
         }
         Keyboard.dismiss();
