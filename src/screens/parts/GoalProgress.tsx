@@ -29,11 +29,11 @@ export function GoalProgress() {
                     Daily goal
                 </Label>
                 <Label size="lead" weight="strong" tabular>
-                    {goalMet ? 'Goal met' : `${spanText(goalMin - focusMin)} to go`}
+                    {goalMet ? 'Goal met' : `${spanText(goalMin - focusMin)} to\u00a0go`}
                 </Label>
                 <View style={tw`flex-row items-center gap-1.5`}>
                     <Flame size={16} color={current > 0 ? colors.caution : colors.quiet} />
-                    <Label size="small" tone="quiet" tabular style={tw`shrink`}>
+                    <Label size="small" tone="quiet" style={tw`shrink`}>
                         {current}-day streak
                     </Label>
                 </View>

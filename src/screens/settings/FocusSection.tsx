@@ -27,13 +27,13 @@ export function FocusSection() {
                 <Row
                     glyph={Target}
                     title="Daily goal"
-                    value={`${dailyGoalMin} min`}
+                    detail={`${dailyGoalMin} min`}
                     onPress={() => setEditing('goal')}
                 />
                 <Row
                     glyph={Clock}
                     title="Reminder time"
-                    value={ofTimeOfDay(reminderTime)}
+                    detail={ofTimeOfDay(reminderTime)}
                     onPress={() => setEditing('reminder')}
                 />
                 <SwitchRow

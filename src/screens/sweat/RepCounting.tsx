@@ -76,14 +76,14 @@ export function RepCounting({ record, onFailure, onDone }: Props) {
                         / {REPS_PER_SET}
                     </Label>
                 </View>
-                <Label size="title" weight="mid" tone={unlock ? 'good' : 'quiet'} centered>
+                <Label size="title" weight="mid" tone={unlock ? 'good' : 'quiet'} centered maxFontSizeMultiplier={1.1}>
                     {unlock ? `Unlocked until ${ofSessionTime(unlock.until)}` : EXERCISES[exercise].cue}
                 </Label>
                 <View style={tw`min-h-40 grow items-center overflow-hidden rounded-card bg-raised p-3`}>
                     <poseCamera.Preview onFrame={onFrame} onFailure={onFailure} />
                     {hint !== undefined && (
                         <Card style={tw`py-2`}>
-                            <Label size="large" weight="strong" tone="caution" centered>
+                            <Label size="large" weight="strong" tone="caution" centered allowFontScaling={false}>
                                 {hint}
                             </Label>
                         </Card>

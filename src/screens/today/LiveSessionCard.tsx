@@ -29,15 +29,17 @@ export function LiveSessionCard({ record }: { record: ShieldRecord }) {
 
     return (
         <Card style={tw`border-accent`}>
-            <View accessible style={tw`flex-row items-center gap-3`}>
-                <Glyph content={MODE_ICONS[record.mode]} tone="accent" />
-                <View style={tw`flex-1`}>
-                    <Label weight="strong">{MODE_NAMES[record.mode]}</Label>
-                    <Label size="small" tone="quiet">
-                        {stateText}
+            <View accessible style={tw`gap-2`}>
+                <View style={tw`flex-row items-center gap-3`}>
+                    <Glyph content={MODE_ICONS[record.mode]} tone="accent" />
+                    <Label weight="strong" style={tw`flex-1`}>
+                        {MODE_NAMES[record.mode]}
                     </Label>
+                    <TimeLeft until={record.endsAt} />
                 </View>
-                <TimeLeft until={record.endsAt} />
+                <Label size="small" tone="quiet">
+                    {stateText}
+                </Label>
             </View>
             <Button label="Open session" onPress={() => navigation.navigate('ActiveSession')} />
         </Card>

@@ -32,7 +32,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
     }
 
     return (
-        <Screen title="Check your e-mail" onBack={navigation.goBack}>
+        <Screen title="Check your inbox" onBack={navigation.goBack}>
             <Body>
                 <Label tone="quiet">
                     We sent a {SIGN_IN_CODE_LENGTH}-digit code to <Label weight="mid">{email}</Label>. It works for{' '}
