@@ -69,3 +69,13 @@ test('Terms, Privacy and Support open offline', async ({ app, phone, user }) => 
         .poll(() => phone.inside(inner => inner.openedLinks()))
         .toEqual([expect.stringMatching(/^mailto:support@example\.org\?/)]);
 });
+
+test('the keyboard’s Done key saves the display name', async ({ user }) => {
+    await user.onboard();
+    await user.tap('Settings');
+    await user.tap(/^Display name/);
+    await user.field('Display name').fill('Zoë');
+    await user.field('Display name').press('Enter');
+    await expect(user.button('Display name Zoë')).toBeVisible();
+    await expect(user.field('Display name')).toBeHidden();
+});

@@ -37,7 +37,7 @@ export function WeeklySummaryScreen({ navigation, route }: ScreenProps<'WeeklySu
                         icon={CircleAlert}
                         tone="caution"
                         title={markdown ? 'A new summary couldn’t be written' : 'This summary couldn’t be written'}
-                        text="It needs a connection. It will be tried again at the next launch."
+                        text="It will be tried again at the next launch."
                     />
                 )}
                 {markdown ? (

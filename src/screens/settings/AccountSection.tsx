@@ -28,7 +28,7 @@ export function AccountSection() {
     return (
         <Section title="Account">
             <Rows>
-                <Row glyph={Mail} title="E-mail" detail={email} />
+                <Row glyph={Mail} title="E-mail" detail={email || 'Not available'} />
                 <Row
                     glyph={User}
                     title="Display name"

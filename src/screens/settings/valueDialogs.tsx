@@ -19,10 +19,10 @@ interface Props<Value> extends Closable {
     title: string;
     typed: Typed<Value>;
     onSave(value: Value): void;
-    children: ReactNode;
+    children(save: () => void): ReactNode;
 }
 
-function ValueDialog<Value>({ typed, onSave, ...dialog }: Props<Value>) {
+function ValueDialog<Value>({ typed, onSave, children, ...dialog }: Props<Value>) {
     function save() {
         const value = typed.commit();
         if (value !== undefined) {
@@ -30,7 +30,11 @@ function ValueDialog<Value>({ typed, onSave, ...dialog }: Props<Value>) {
             dialog.onClose();
         }
     }
-    return <Dialog {...dialog} actions={[{ label: 'Save', onPress: save }]} />;
+    return (
+        <Dialog {...dialog} actions={[{ label: 'Save', onPress: save }]}>
+            {children(save)}
+        </Dialog>
+    );
 }
 
 export function GoalDialog({ onClose }: Closable) {
@@ -42,7 +46,7 @@ export function GoalDialog({ onClose }: Closable) {
             typed={goal}
             onSave={minutes => dispatch(setGoal(minutes))}
             onClose={onClose}>
-            <GoalField goal={goal} />
+            {() => <GoalField goal={goal} />}
         </ValueDialog>
     );
 }
@@ -56,7 +60,7 @@ export function ReminderDialog({ onClose }: Closable) {
             typed={reminder}
             onSave={reminderTime => dispatch(settingsEdited({ reminderTime }))}
             onClose={onClose}>
-            <ReminderField reminder={reminder} />
+            {() => <ReminderField reminder={reminder} />}
         </ValueDialog>
     );
 }
@@ -70,7 +74,16 @@ export function NameDialog({ onClose }: Closable) {
             typed={name}
             onSave={displayName => dispatch(profileEdited({ displayName }))}
             onClose={onClose}>
-            <Field label="Display name" {...name.field} autoComplete="name" autoFocus />
+            {save => (
+                <Field
+                    label="Display name"
+                    {...name.field}
+                    autoComplete="name"
+                    autoFocus
+                    returnKeyType="done"
+                    onSubmitEditing={save}
+                />
+            )}
         </ValueDialog>
     );
 }
