@@ -17,7 +17,8 @@ async function run() {
     // A copy on another port leaves the usual API port to the first, and takes any free one.
     const apiPort = Number(API_PORT || (port === PAGE_PORT ? PHONE_API_PORT : 0));
 
-    const backend = await startBackend({ host, port: apiPort, databaseUrl: DATABASE_URL });
+    const accountsFile = `build/stand-in-${port}.json`;
+    const backend = await startBackend({ host, port: apiPort, databaseUrl: DATABASE_URL, accountsFile });
     const page = await createServer({
         clearScreen: false,
         server: { host, port, strictPort: true, proxy: proxyTo(backend.url) },

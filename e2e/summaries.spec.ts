@@ -71,9 +71,22 @@ test('a failed Regenerate keeps the text, and the next launch tries again', asyn
     await user.tap('Regenerate');
     await expect(app.getByText('A new summary couldn’t be written')).toBeVisible();
     await expect(app.getByText('Best day: Tuesday')).toBeVisible();
+    await expect(app.getByText('connection')).toBeHidden();
 
     await steer('ai', { focusMin: 137, behaviour: 'answer' });
     await phone.relaunch();
     await user.openTab('Progress');
     await expect(user.button(`${LAST_WEEK} Ready`)).toBeVisible();
+});
+
+test('each week that passes on the dev phone gets its summary', async ({ phone, user }) => {
+    await user.onboard();
+    for (const week of [LAST_WEEK, 'Mar 16 – Mar 22, 2026']) {
+        await user.openTab('Today');
+        await user.start('Focus');
+        await phone.passMinutes(7 * DAY_MIN);
+        await user.tap('Done');
+        await user.openTab('Progress');
+        await expect(user.button(`${week} Ready`)).toBeVisible();
+    }
 });

@@ -4,6 +4,8 @@ import * as api from '../../common/api';
 import { FIRST_PROFILE, FIRST_SETTINGS } from '../../server/src/account/defaults';
 import { createHttpApp } from '../../server/src/http/app';
 import { accept, Refused } from '../../server/src/http/refused';
+import { localDate } from '../../server/src/summaries/localDate';
+import { readAccounts, writeAccounts } from './accountsFile';
 import type { Mail } from './inbox';
 
 const WRITING_MS = 1500;
@@ -18,6 +20,7 @@ This is a sample summary. Set DATABASE_URL to get one from your own week.
 interface Kept {
     account: api.Account;
     summaries: Map<string, api.WeeklySummary>;
+    lastSummaryDate?: string;
 }
 
 // The id and both tokens spell the address, so a phone stays signed in when the stand-in restarts.
@@ -39,11 +42,20 @@ const newAccount = (email: string): api.Account => ({
 });
 
 /** The API's routes with canned answers, and just enough memory to try the app. */
-export function createStandIn(deliver: (mail: Mail) => void) {
+export function createStandIn(deliver: (mail: Mail) => void, accountsFile?: string) {
     const app = createHttpApp({ LOG_LEVEL: 'warn' });
     const codes = new Map<string, string>();
     const users = new Map<string, Kept>();
     const deleted = new Set<string>();
+
+    // After a restart, a blank account would reset the phone's goal and theme.
+    if (accountsFile) {
+        for (const account of readAccounts(accountsFile)) {
+            users.set(account.profile.email, { account, summaries: new Map() });
+        }
+        const accounts = () => [...users.values()].map(kept => kept.account);
+        app.addHook('onSend', async () => writeAccounts(accountsFile, accounts()));
+    }
 
     function holderOf(token = '') {
         const email = Buffer.from(token, 'hex').toString();
@@ -110,8 +122,14 @@ export function createStandIn(deliver: (mail: Mail) => void) {
         hasMore: false,
     }));
     app.post('/summaries/generate', (request, reply) => {
-        const { summaries } = callerOf(request);
+        const caller = callerOf(request);
+        const { account, summaries } = caller;
         const { weekStart } = accept(api.generateRequestSchema, request.body);
+        const today = localDate(account.settings.timezone);
+        if (caller.lastSummaryDate === today) {
+            throw new Refused('daily_limit');
+        }
+        caller.lastSummaryDate = today;
         const earlier = summaries.get(weekStart) ?? { weekStart, markdown: '', generatedAt: null, inputHash: '' };
         summaries.set(weekStart, { ...earlier, status: 'pending' });
         setTimeout(() => {
@@ -119,6 +137,10 @@ export function createStandIn(deliver: (mail: Mail) => void) {
             summaries.set(weekStart, { ...earlier, status: 'ready', markdown: MARKDOWN, generatedAt });
         }, WRITING_MS).unref();
         return reply.code(202).send(summaries.get(weekStart));
+    });
+    app.post('/dev/next-day', (request, reply) => {
+        delete holderOf(idOf(accept(api.signInRequestSchema, request.body).email)).lastSummaryDate;
+        return reply.code(204).send();
     });
 
     return { app, close: () => app.close() };

@@ -1,3 +1,6 @@
+import { dateAt } from '../../../src/domain/calendar';
+import { zoneNamed } from '../../phone/zones';
+
 const { desk } = window.parent;
 
 /** The phone's network. Offline, a request fails as it does with no connection. */
@@ -7,6 +10,7 @@ export class PhoneRequest extends XMLHttpRequest {
             setTimeout(() => this.dispatchEvent(new ProgressEvent('error')));
             return;
         }
+        this.setRequestHeader('x-phone-date', dateAt(desk.phone.now(), zoneNamed(desk.phone.state.zone)));
         this.addEventListener('load', () => this.responseURL.endsWith('/auth/signin') && desk.checkMail());
         super.send(body);
     }
