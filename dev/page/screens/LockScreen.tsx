@@ -34,6 +34,10 @@ export function LockScreen({ time }: { time: string }) {
                     <Notice title={title} body={body} />
                 </article>
             ))}
+            <div className="grow" />
+            <button className="primary" onClick={phone.background}>
+                Unlock
+            </button>
         </section>
     );
 }
