@@ -151,6 +151,23 @@ test('a double tap takes one break, and ending it early costs the time taken', a
     await expect(app.getByLabel('Counted: 29 min')).toBeVisible();
 });
 
+test('a double tap on Done starts no new session', async ({ app, phone, user }) => {
+    await user.onboard();
+    await user.start('Focus');
+    await phone.passMinutes(25);
+    await user.button('Done').dblclick({ delay: 30 });
+    await user.openTab('Tasks');
+    await expect(app.getByText('Plan your first task.')).toBeVisible();
+    await phone.expectOpen('Chirp');
+});
+
+test('plus steps from a duration that is still being typed', async ({ user }) => {
+    await user.onboard();
+    await user.field('Duration in minutes').fill('100');
+    await user.button('5 minutes more').dispatchEvent('click');
+    await expect(user.field('Duration in minutes')).toHaveValue('105');
+});
+
 test('ending early asks first, and says what counts', async ({ app, phone, user }) => {
     await user.onboard();
     await user.start('Focus', 60);

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 import { useLook } from '../context/theme';
 import { Label } from './Label';
+import { pauseTaps, useTapsPaused } from './tapPause';
 import { Touchable } from './Touchable';
 import { useSingleFlight } from './useSingleFlight';
 
@@ -28,13 +29,20 @@ export function Button({ label, onPress, kind = 'primary', icon: Icon, disabled,
     const { box, ink } = KINDS[kind];
     const [press, pressed] = useSingleFlight(onPress);
     const spinning = busy ?? pressed;
+    const pointerEvents = useTapsPaused() ? 'none' : 'auto';
 
     return (
         <Touchable
             aria-busy={spinning}
             disabled={disabled}
-            onPress={press}
-            style={tw`min-h-12 flex-row items-center justify-center gap-2 rounded-control border px-4 py-2 ${box}`}>
+            onPress={() => {
+                pauseTaps();
+                press();
+            }}
+            style={[
+                tw`min-h-12 flex-row items-center justify-center gap-2 rounded-control border px-4 py-2 ${box}`,
+                { pointerEvents },
+            ]}>
             {spinning ? (
                 <ActivityIndicator aria-hidden color={colors[ink]} />
             ) : (

@@ -24,7 +24,7 @@ export function Screen({ title, caption, onBack, action, children }: Props) {
                 <View style={tw`flex-row items-center gap-3 px-4 pb-2 pt-3`}>
                     {onBack && <GlyphButton icon={ArrowLeft} label="Back" onPress={onBack} />}
                     <View style={tw`flex-1`}>
-                        <Label role="heading" size="title" weight="strong">
+                        <Label role="heading" size="title" weight="strong" maxFontSizeMultiplier={1.3}>
                             {title}
                         </Label>
                         {caption !== undefined && (

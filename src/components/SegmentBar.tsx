@@ -27,7 +27,12 @@ export function SegmentBar<Value>({ label, values, nameOf = String, chosen, onCh
                         onPress={() => onChoose(value)}
                         style={tw`min-h-11 flex-1 p-0.75`}>
                         <View style={tw`grow justify-center rounded-small border py-1 ${face}`}>
-                            <Label size="small" weight={on ? 'strong' : 'mid'} tone={on ? 'ink' : 'quiet'} centered>
+                            <Label
+                                size="small"
+                                weight={on ? 'strong' : 'mid'}
+                                tone={on ? 'ink' : 'quiet'}
+                                centered
+                                maxFontSizeMultiplier={1.2}>
                                 {nameOf(value)}
                             </Label>
                         </View>

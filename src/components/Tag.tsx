@@ -9,7 +9,7 @@ export function Tag({ label, tone, icon: Icon }: { label: string; tone: Signal; 
     return (
         <View style={tw`flex-row items-center gap-1.5 self-center rounded-full bg-${tone}-tint px-3 py-1`}>
             {Icon && <Icon size={14} color={colors[tone]} />}
-            <Label size="small" weight="strong" tone={tone}>
+            <Label size="small" weight="strong" tone={tone} maxFontSizeMultiplier={1.2}>
                 {label}
             </Label>
         </View>

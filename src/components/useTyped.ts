@@ -17,6 +17,7 @@ export function useTyped<Value>(
     const [value, setValue] = useState(initial);
     const [text, setText] = useState(() => show(initial));
     const [problem, setProblem] = useState<string>();
+    const reading = read(text);
 
     function edit(typed: string) {
         setText(typed);
@@ -31,7 +32,6 @@ export function useTyped<Value>(
 
     /** Gives the value, or undefined after showing what is wrong. */
     function commit() {
-        const reading = read(text);
         if (reading.problem !== undefined) {
             setProblem(reading.problem);
             return undefined;
@@ -40,5 +40,7 @@ export function useTyped<Value>(
         return reading.value;
     }
 
-    return { value, show, accept, commit, field: { value: text, problem, onChangeText: edit } };
+    // A phone keeps the field focused while minus or plus is tapped, so they step from what is typed.
+    const latest = reading.problem === undefined ? reading.value : value;
+    return { value: latest, show, accept, commit, field: { value: text, problem, onChangeText: edit } };
 }
