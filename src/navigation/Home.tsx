@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { GlyphButton } from '../components/GlyphButton';
 import { Cog } from '../components/icons';
@@ -12,7 +13,7 @@ import type { HomeTabs, ScreenProps } from '../routes';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
-import { selectToday } from '../store/selectors';
+import { selectIsRunning, selectToday } from '../store/selectors';
 
 const Tabs = createBottomTabNavigator<HomeTabs>();
 
@@ -35,6 +36,15 @@ const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function Home({ navigation }: ScreenProps<'Home'>) {
     const today = useAppSelector(selectToday);
+    const running = useAppSelector(selectIsRunning);
+
+    // The session's route exists only once a session does.
+    useEffect(() => {
+        if (running) {
+            navigation.navigate('ActiveSession', undefined, { pop: true });
+        }
+    }, [running, navigation]);
+
     return (
         <Screen
             title={PRODUCT}

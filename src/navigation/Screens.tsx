@@ -14,7 +14,7 @@ import { UnreadableScreen } from '../screens/UnreadableScreen';
 import { CodeScreen } from '../screens/welcome/CodeScreen';
 import { EmailScreen } from '../screens/welcome/EmailScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
-import { selectInSession, selectRecord } from '../store/selectors';
+import { selectInSession, selectIsRunning } from '../store/selectors';
 import type { RootState } from '../store/state';
 import { Home } from './Home';
 
@@ -35,7 +35,7 @@ function selectStage(state: RootState) {
 
 export function Screens() {
     const stage = useAppSelector(selectStage);
-    const running = useAppSelector(state => selectRecord(state) !== null);
+    const running = useAppSelector(selectIsRunning);
 
     if (stage === 'unreadable') {
         return <UnreadableScreen />;

@@ -27,6 +27,7 @@ export const selectHasAccess = (state: RootState) => selectSettings(state).scree
 export const selectCounts = (state: RootState) => state.account.selection.saved ?? NOTHING_SELECTED;
 
 export const selectRecord = (state: RootState) => state.account.session.record;
+export const selectIsRunning = (state: RootState) => selectRecord(state) !== null;
 export const selectSessionState = (state: RootState) => state.status.sessionState;
 export const selectJustFinished = (state: RootState) => state.account.session.justFinished;
 
@@ -36,7 +37,7 @@ export function selectIsBlocking(state: RootState) {
 }
 
 /** From Start until the completion sheet is closed. */
-export const selectInSession = (state: RootState) => selectRecord(state) !== null || selectJustFinished(state) !== null;
+export const selectInSession = (state: RootState) => selectIsRunning(state) || selectJustFinished(state) !== null;
 
 export const selectToday = (state: RootState) => state.status.today;
 export const selectDays = (state: RootState) => state.account.history.days;

@@ -11,6 +11,8 @@ export function Prose({ markdown }: { markdown: string }) {
         body: tw`gap-2 font-regular text-body text-ink`,
         paragraph: tw`mb-1 mt-0`,
         strong: tw`font-strong font-normal`,
+        // No italic face ships.
+        em: tw`font-mid not-italic`,
         list_item: tw`mb-1`,
         bullet_list_icon: tw`ml-1 mr-2 font-strong text-accent`,
         ...Object.fromEntries([1, 2, 3, 4, 5, 6].map(level => [`heading${level}`, heading])),

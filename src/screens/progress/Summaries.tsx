@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
 import { CalendarDays, CircleAlert, FileText, Hourglass } from '../../components/icons';
 import { Label } from '../../components/Label';
@@ -10,6 +10,8 @@ import { hadSession, weekBefore, weekText } from '../../domain/summaries';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { fetchEarlierSummaries, requestSummary, updateSummaries } from '../../store/effects/summaries';
 import { selectDays, selectSummaries, selectToday } from '../../store/selectors';
+
+const SHOWN_AT_FIRST = 3;
 
 const STATUS_LOOKS = {
     pending: { glyph: Hourglass, detail: 'Pending' },
@@ -24,7 +26,9 @@ export function Summaries() {
     const hasMore = useAppSelector(state => state.status.earlierSummaries.hasMore);
     const lastWeek = weekBefore(useAppSelector(selectToday));
     const days = useAppSelector(selectDays);
-    const failed = summaries.find(summary => summary.status === 'failed');
+    const [expanded, setExpanded] = useState(false);
+    const shown = expanded ? summaries : summaries.slice(0, SHOWN_AT_FIRST);
+    const failed = shown.find(summary => summary.status === 'failed');
 
     useFocusEffect(
         useCallback(() => {
@@ -43,7 +47,7 @@ export function Summaries() {
                             : { glyph: CalendarDays, detail: 'Not enough data yet.' })}
                     />
                 )}
-                {summaries.map(({ weekStart, status }) => (
+                {shown.map(({ weekStart, status }) => (
                     <Row
                         key={weekStart}
                         title={weekText(weekStart)}
@@ -54,8 +58,12 @@ export function Summaries() {
                 {failed && (
                     <Button kind="plain" label="Retry" onPress={() => dispatch(requestSummary(failed.weekStart))} />
                 )}
-                {hasMore && (
-                    <Button kind="plain" label="Show earlier weeks" onPress={() => dispatch(fetchEarlierSummaries())} />
+                {(expanded ? hasMore : shown.length < summaries.length) && (
+                    <Button
+                        kind="plain"
+                        label="Show earlier weeks"
+                        onPress={() => (expanded ? dispatch(fetchEarlierSummaries()) : setExpanded(true))}
+                    />
                 )}
             </Rows>
             <Label size="small" tone="quiet">

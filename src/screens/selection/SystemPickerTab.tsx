@@ -1,6 +1,7 @@
 import { Body } from '../../components/Body';
 import { LayoutGrid } from '../../components/icons';
 import { Label } from '../../components/Label';
+import { inModalTurn } from '../../components/modalTurn';
 import { Row } from '../../components/Row';
 import { Rows } from '../../components/Rows';
 import { showToast } from '../../components/Toasts';
@@ -16,7 +17,7 @@ export function SystemPickerTab({ header, draft, onEdit }: TabProps) {
     const { blocker } = useServices();
     const hasAccess = useAppSelector(selectHasAccess);
     const [pick] = useSingleFlight(() =>
-        blocker.pickSelection().then(
+        inModalTurn(() => blocker.pickSelection()).then(
             picked => onEdit({ picked }),
             () => showToast('The picker couldn’t be opened. Try again.'),
         ),

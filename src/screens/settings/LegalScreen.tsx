@@ -14,7 +14,8 @@ const htmlOf = ({ title, sections }: LegalPage, { colors, scheme }: Theme) => `<
 <style>
 html { color-scheme: ${scheme}; background: ${colors.page}; }
 body { margin: 8px 16px 24px; color: ${colors.quiet}; font: 15px/1.5 Inter, -apple-system, Roboto, Arial, sans-serif; }
-h2 { margin: 0; color: ${colors.ink}; font-size: 17px; font-weight: 600; }
+@supports (font: -apple-system-body) { body { font: -apple-system-subheadline; line-height: 1.5; } }
+h2 { margin: 0; color: ${colors.ink}; font-size: 1.13em; font-weight: 600; }
 p { margin: 4px 0 20px; }
 </style>
 ${Object.entries(sections)

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable } from 'react-native';
 import { Card } from '../../components/Card';
 import { GripVertical } from '../../components/icons';
@@ -23,7 +24,7 @@ interface Props {
     onEdit(task: Task): void;
 }
 
-export function TaskRow({ task, held, onDrag, onEdit }: Props) {
+export const TaskRow = memo(function TaskRow({ task, held, onDrag, onEdit }: Props) {
     const { tw, colors } = useLook();
     const dispatch = useAppDispatch();
     const { id, title, done, plannedMin } = task;
@@ -66,4 +67,4 @@ export function TaskRow({ task, held, onDrag, onEdit }: Props) {
             </Pressable>
         </Card>
     );
-}
+});

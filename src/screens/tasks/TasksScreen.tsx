@@ -51,7 +51,8 @@ export function TasksScreen() {
                         onDragEnd={({ data, from, to }) =>
                             data[to] && dispatch(taskMoved({ id: data[to].id, places: to - from }))
                         }
-                        activationDistance={8}
+                        // Less, and a slow swipe would never get to scroll the list.
+                        activationDistance={20}
                         ListHeaderComponent={
                             <Label size="small" tone="quiet" tabular style={tw`pb-2`}>
                                 {progressText(tasks)}

@@ -10,7 +10,7 @@ import { itemCount } from '../../domain/selection';
 import { SESSION_MINUTES, type SessionPlan } from '../../domain/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { beginSession } from '../../store/effects/session';
-import { selectCounts, selectRecord } from '../../store/selectors';
+import { selectCounts, selectIsRunning } from '../../store/selectors';
 import { LockInDialog } from './LockInDialog';
 
 interface Props {
@@ -21,15 +21,18 @@ interface Props {
 export function StartBar({ mode, commitDuration }: Props) {
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
-    const running = useAppSelector(state => selectRecord(state) !== null);
+    const running = useAppSelector(selectIsRunning);
     const hasSelection = useAppSelector(state => itemCount(selectCounts(state)) > 0);
     const [toConfirm, setToConfirm] = useState<SessionPlan | null>(null);
 
     async function begin(plan: SessionPlan) {
         const result = await dispatch(beginSession(plan));
+        // After a failure the dialog stays, and with it the toast that says why.
         if (result === 'running' || result === 'nothingSelected') {
             setToConfirm(null);
-            navigation.navigate(result === 'running' ? 'ActiveSession' : 'Selection');
+        }
+        if (result === 'nothingSelected') {
+            navigation.navigate('Selection');
         }
     }
 
