@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { App } from '../App';
+import { Countdown } from '../src/screens/session/Countdown';
 import { plan, readyApp } from './support/app';
 
 // Libraries set these off.
@@ -43,6 +44,20 @@ describe('on React Native’s own components', () => {
         expect(await move('First', 'moveDown')).toEqual(['Second', 'First', 'Third']);
         expect(await move('Third', 'moveUp')).toEqual(['Second', 'Third', 'First']);
         expect(await move('Second', 'moveUp')).toEqual(['Second', 'Third', 'First']);
+    });
+
+    test('Start opens the session, where a tick renders only the countdown', async () => {
+        await tap('Start');
+        await act(() => app.pass(0));
+        const viewsIn = part => part.findAll(node => typeof node.type === 'string');
+        const before = new Set(viewsIn(screen.root).map(view => view.props));
+
+        await act(() => app.pass(1 / 60));
+        const rendered = viewsIn(screen.root).filter(view => !before.has(view.props));
+        const countdown = viewsIn(screen.UNSAFE_getByType(Countdown));
+        expect(screen.getByText('24:59')).toBeOnTheScreen();
+        // Today's card, under this screen, has a countdown too.
+        expect(rendered.filter(view => !countdown.includes(view)).map(view => view.props.children)).toEqual(['24:59']);
     });
 
     test('a switch has a name', async () => {

@@ -1,3 +1,4 @@
+import { runStores } from '../src/store/runStores';
 import { readStoreAgain } from '../src/store/effects/account';
 import { finishSet, takeBreak } from '../src/store/effects/session';
 import { tickTask } from '../src/store/effects/tasks';
@@ -188,5 +189,27 @@ describe('the past', () => {
         await app.launch();
         expect(reading.mock.calls.flat()).toEqual(['device', CURRENT]);
         expect([selectStreak(app.state()).current, selectAllFocusMin(app.state())]).toEqual([3653, 3653 * 30]);
+    });
+});
+
+test('an app that is mounted anew during a write opens with that write', async () => {
+    const app = await readyApp();
+    const services = app.freshServices();
+    const { setItem } = services.storage;
+    let store, finishWrite;
+    const stop = runStores(services, opened => (store = opened));
+    await app.settle();
+
+    const writing = new Promise(resolve => (finishWrite = resolve));
+    services.storage.setItem = (key, value) => writing.then(() => setItem(key, value));
+    store.dispatch(plan('Just added'));
+    stop();
+    runStores(services, opened => (store = opened));
+    await app.settle();
+    finishWrite();
+    await app.settle();
+    expect(store.getState()).toMatchObject({
+        status: { closed: false },
+        account: { tasks: [{ title: 'Just added' }] },
     });
 });

@@ -10,7 +10,7 @@ import { newState, type PhoneState, type Platform, type Switches } from './state
 import { memoryDisk } from './storage';
 
 /** A Tuesday, 10:00 in Berlin. */
-export const START_TIME = Date.parse('2026-03-10T09:00:00Z');
+const START_TIME = Date.parse('2026-03-10T09:00:00Z');
 
 export interface PhoneOptions extends Partial<Switches> {
     platform: Platform;

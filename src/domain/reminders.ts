@@ -2,7 +2,7 @@ import type { DayStat } from '../../common/api';
 import { dateAt, datesFrom, instantOf, shiftDate, type Zone } from './calendar';
 import { spanText } from './wording';
 
-export const STREAK_RISK_TIME = '20:00';
+const STREAK_RISK_TIME = '20:00';
 
 /** One a day and one for the streak stay far below the 64 that iOS keeps. */
 const DAYS_AHEAD = 28;

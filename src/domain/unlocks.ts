@@ -5,8 +5,8 @@ import { total } from './total';
 
 export const REPS_PER_SET = 20;
 export const MINUTES_PER_SET = 5;
-export const SESSION_CAP_MIN = 15;
-export const DAILY_CAP_MIN = 30;
+const SESSION_CAP_MIN = 15;
+const DAILY_CAP_MIN = 30;
 
 /** Ten full days, so that moving the date away and back does not clear a day. */
 const CHARGES_KEPT = (10 * DAILY_CAP_MIN) / MINUTES_PER_SET;

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import type { Services } from '../services/Services';
 import { inTurn, quietly, type AppDispatch, type Effect } from './effect';
 import { checkAccess } from './effects/access';
-import { forgetAccount, leaveAccount } from './effects/account';
+import { forgetAccount, heedSignOut, leaveAccount } from './effects/account';
 import { archivePast, awardMilestones } from './effects/history';
 import { checkNotifications, showLiveActivity, updateReminders } from './effects/notifications';
 import { rethemeShield } from './effects/session';
@@ -24,7 +24,6 @@ import {
     selectToday,
     selectUnsentChanges,
 } from './selectors';
-import { signedOut } from './slices/device';
 import type { RootState } from './state';
 
 export type AppStore = Pick<Store<RootState>, 'getState' | 'subscribe'> & { dispatch: AppDispatch };
@@ -122,7 +121,7 @@ export function watch({ dispatch, getState, subscribe }: AppStore, { api, blocke
     let ticks = 0;
 
     stops.push(
-        api.onSignedOut(cause => (cause === 'account_deleted' ? run(forgetAccount()) : dispatch(signedOut()))),
+        api.onSignedOut(cause => run(heedSignOut(cause))),
         blocker.onAccessChange(() => run(checkAccess())),
         clock.onChange(() => run(catchUp())),
         clock.onTick(() => {

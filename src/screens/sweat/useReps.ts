@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import type { Exercise, PoseFrame } from '../../domain/pose';
-import { createRepCounter } from '../../domain/repCounter';
+import { createRepCounter, type Framing } from '../../domain/repCounter';
 import { REPS_PER_SET } from '../../domain/unlocks';
-
-type Framing = ReturnType<ReturnType<typeof createRepCounter>>['framing'];
 
 const tallyFor = (exercise: Exercise) => ({ count: createRepCounter(exercise), sets: 0 });
 

@@ -1,8 +1,10 @@
+import type { ApiFailure } from '../../services/Api';
 import { inTurn, orSay, quietly, type Effect } from '../effect';
 import { selectMaySync } from '../selectors';
 import { accountDeleted, signedIn, signedOut } from '../slices/device';
 import { completionSeen } from '../slices/session';
 import { toasted } from '../slices/status';
+import { deletionAwaited } from '../slices/user';
 import { reconcile } from './record';
 import { failureText } from './failureText';
 import { endEarly } from './session';
@@ -65,9 +67,17 @@ export const forgetAccount =
         dispatch(completionSeen());
     };
 
+/** A server whose database was lost also calls every account deleted, so only a phone that asked for it wipes. */
+export const heedSignOut =
+    (cause: ApiFailure): Effect<unknown> =>
+    async (dispatch, getState) =>
+        cause === 'account_deleted' && getState().account.user.deletionAsked
+            ? dispatch(forgetAccount())
+            : dispatch(signedOut());
+
 /** Nothing on the phone changes until the server has confirmed. */
 export const deleteAccount = () =>
-    orSay('The account couldn’t be deleted. Try again.', async (dispatch, getState, { api }) => {
+    orSay('The account couldn’t be deleted. Try again.', async (dispatch, getState, { api, save }) => {
         if (!selectMaySync(getState())) {
             dispatch(toasted(failureText('unauthorized')));
             return;
@@ -75,8 +85,11 @@ export const deleteAccount = () =>
         if ((await dispatch(inTurn('record', reconcile())))?.mode === 'lockin') {
             return;
         }
+        dispatch(deletionAwaited(true));
+        await dispatch(quietly(save));
         const reply = await api.deleteAccount();
         if (!reply.ok && reply.failure !== 'account_deleted') {
+            dispatch(deletionAwaited(reply.failure === 'timeout'));
             dispatch(toasted(failureText(reply.failure)));
             return;
         }

@@ -7,6 +7,8 @@ interface UserState {
     profile: UserProfile;
     settings: Settings;
     onboarded: boolean;
+    /** This phone asked the server to delete the account, and has had no answer yet. */
+    deletionAsked: boolean;
     /** The server's copy as last seen. Whatever differs from it is waiting to be uploaded. */
     onServer: Omit<Account, 'days'>;
 }
@@ -32,6 +34,7 @@ const initialState: UserState = {
     profile,
     settings,
     onboarded: false,
+    deletionAsked: false,
     onServer: { profile, settings, streak: { current: 0, best: 0, lastMetDate: null }, milestones: [] },
 };
 
@@ -52,6 +55,9 @@ export const userSlice = createSlice({
         },
         onboardingFinished(state) {
             state.onboarded = true;
+        },
+        deletionAwaited(state, { payload }: PayloadAction<boolean>) {
+            state.deletionAsked = payload;
         },
         changesUploaded({ onServer }, { payload }: PayloadAction<AccountChanges>) {
             Object.assign(onServer.profile, payload.profile);
@@ -75,4 +81,5 @@ export const userSlice = createSlice({
             }),
 });
 
-export const { profileEdited, settingsEdited, onboardingFinished, changesUploaded } = userSlice.actions;
+export const { profileEdited, settingsEdited, onboardingFinished, deletionAwaited, changesUploaded } =
+    userSlice.actions;
