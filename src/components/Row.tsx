@@ -26,9 +26,11 @@ export function Row({ title, detail, glyph, tone, value, checked, disabled, onPr
     const layout = tw`min-h-14 flex-row items-center gap-3 px-4 py-2.5`;
     const content = (
         <>
-            {glyph !== undefined && <Glyph content={glyph} tone={tone} />}
+            {glyph !== undefined && <Glyph content={glyph} tone={disabled ? undefined : tone} />}
             <View style={tw`flex-1`}>
-                <Label weight="mid">{title}</Label>
+                <Label weight="mid" tone={disabled ? 'quiet' : 'ink'}>
+                    {title}
+                </Label>
                 {detail !== undefined && (
                     <Label size="small" tone="quiet">
                         {detail}
@@ -57,9 +59,14 @@ export function Row({ title, detail, glyph, tone, value, checked, disabled, onPr
             aria-checked={checked}
             disabled={disabled}
             onPress={() => onPress()}
-            style={layout}>
+            // A disabled row says why, so it must stay readable.
+            style={[layout, tw`opacity-100`]}>
             {content}
-            {checked === undefined ? <ChevronRight size={18} color={colors.quiet} /> : <Tick checked={checked} />}
+            {checked === undefined ? (
+                !disabled && <ChevronRight size={18} color={colors.quiet} />
+            ) : (
+                <Tick checked={checked} />
+            )}
         </Touchable>
     );
 }

@@ -14,12 +14,14 @@ interface Props<Value> {
 }
 
 export function SegmentBar<Value>({ label, values, nameOf = String, chosen, onChoose, tabs }: Props<Value>) {
-    const { tw } = useLook();
+    const { tw, scheme } = useLook();
+    // The chosen segment is lighter than the track in both themes.
+    const lifted = scheme === 'dark' ? 'bg-line' : 'bg-surface';
     return (
         <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={tw`flex-row rounded-control bg-raised`}>
             {values.map(value => {
                 const on = value === chosen;
-                const face = on ? 'border-line bg-surface' : 'border-transparent';
+                const face = on ? `border-line ${lifted}` : 'border-transparent';
                 return (
                     <Touchable
                         key={String(value)}

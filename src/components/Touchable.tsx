@@ -18,8 +18,8 @@ export function Touchable({ style, ...pressable }: TouchableProps) {
             needsOffscreenAlphaCompositing
             {...pressable}
             style={({ pressed }) => [
-                style,
                 pressable.disabled && tw`opacity-50`,
+                style,
                 pressed && [tw`opacity-75`, !still && PRESSED_IN],
             ]}
         />

@@ -1,11 +1,11 @@
 import { SIGN_IN_CODE_LENGTH, type Range } from '../../common/limits';
+import { plainText } from '../../common/plainText';
 import { cleanCode, cleanEmail, isEmail } from '../../common/signIn';
 import { MAX_TITLE_LENGTH } from './tasks';
 
 /** What typed text means, or why it can't be used. */
 export type Reading<Value> = { value: Value; problem?: undefined } | { problem: string };
 
-const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 // The zeros of the Arabic, Persian, Devanagari, Bengali and Thai keypads.
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 
@@ -15,12 +15,9 @@ function asciiDigit(character: string): string {
 }
 
 const plain = (typed: string) =>
-    typed
-        .normalize('NFKC')
-        .replace(INVISIBLE, '')
+    plainText(typed)
         .replace(/[\u0660-\u0e59]/g, asciiDigit)
         .replace(/\s+/g, ' ')
-        .trim()
         .toLowerCase();
 
 const SPAN = /^(?:(\d+(?:[.,]\d+)?) ?h(?:rs?|ours?)? ?)?(?:(\d+) ?(?:m|mins?|minutes?)?)?\.?$/;
@@ -57,7 +54,7 @@ export function readLine(typed: string, maxLength: number): Reading<string> {
     if (length > maxLength) {
         return { problem: `Use at most ${maxLength} characters. This has ${length}.` };
     }
-    return { value: line.replace(INVISIBLE, '').trim() === '' ? '' : line };
+    return { value: plainText(line) === '' ? '' : line };
 }
 
 export function readTitle(typed: string): Reading<string> {

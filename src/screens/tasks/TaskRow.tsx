@@ -24,7 +24,7 @@ interface Props {
     onEdit(task: Task): void;
 }
 
-export const TaskRow = memo(function TaskRow({ task, held, onDrag, onEdit }: Props) {
+export const TaskRow = memo(({ task, held, onDrag, onEdit }: Props) => {
     const { tw, colors } = useLook();
     const dispatch = useAppDispatch();
     const { id, title, done, plannedMin } = task;
