@@ -3,6 +3,9 @@ import { useServices } from '../../context/services';
 import { addSites, hostOf, isCovered, parseSites, type RefusedSite } from '../../domain/sites';
 import { counted, grouped } from '../../domain/wording';
 
+/** A paste this long is added at once: it is slow to lay out, and too long to edit in the field. */
+const LONG_PASTE = 2000;
+
 export type SiteEntry = ReturnType<typeof useSiteEntry>;
 
 /** The field in which sites are typed or pasted, and what came of the last try. */
@@ -14,7 +17,7 @@ export function useSiteEntry(chosen: string[], onChange: (sites: string[]) => vo
     /** One link with a path, while the user decides between its site and its section. */
     const [link, setLink] = useState<string | null>(null);
 
-    function edit(typed: string) {
+    function show(typed: string) {
         setText(typed);
         setProblem(undefined);
     }
@@ -33,25 +36,25 @@ export function useSiteEntry(chosen: string[], onChange: (sites: string[]) => vo
     function addTyped(more: string[]) {
         const sites = add(more);
         if (sites) {
-            edit('');
+            show('');
         }
         setLink(null);
         return sites;
     }
 
     /** Gives the sites now chosen, or null if there is something for the user to see first. */
-    function submit() {
-        if (text.trim() === '') {
+    function take(typed: string) {
+        if (typed.trim() === '') {
             return chosen;
         }
-        const oneLink = /^\S+$/.test(text.trim()) && parseSites(text, { ...abilities, sections: true });
+        const oneLink = /^\S+$/.test(typed.trim()) && parseSites(typed, { ...abilities, sections: true });
         const [only, ...others] = oneLink && oneLink.refused.length === 0 ? oneLink.sites : [];
         if (only && others.length === 0 && only !== hostOf(only) && !isCovered(new Set(chosen), only)) {
             setLink(only);
             return null;
         }
 
-        const parsed = parseSites(text, abilities);
+        const parsed = parseSites(typed, abilities);
         const loneRefusal = parsed.sites.length === 0 && parsed.refused.length <= 1;
         setRefused(loneRefusal ? [] : parsed.refused);
         if (parsed.sites.length === 0) {
@@ -62,5 +65,22 @@ export function useSiteEntry(chosen: string[], onChange: (sites: string[]) => vo
         return parsed.refused.length === 0 ? sites : null;
     }
 
-    return { text, problem, refused, link, edit, add, addTyped, submit, dropLink: () => setLink(null) };
+    function edit(typed: string) {
+        show(typed);
+        if (typed.length - text.length > LONG_PASTE) {
+            take(typed);
+        }
+    }
+
+    return {
+        text,
+        problem,
+        refused,
+        link,
+        edit,
+        add,
+        addTyped,
+        submit: () => take(text),
+        dropLink: () => setLink(null),
+    };
 }
