@@ -29,7 +29,7 @@ export function Button({ label, onPress, kind = 'primary', icon: Icon, disabled,
     const { box, ink } = KINDS[kind];
     const [press, pressed] = useSingleFlight(onPress);
     const spinning = busy ?? pressed;
-    const pointerEvents = useTapsPaused() ? 'none' : 'auto';
+    const paused = useTapsPaused();
 
     return (
         <Touchable
@@ -41,7 +41,7 @@ export function Button({ label, onPress, kind = 'primary', icon: Icon, disabled,
             }}
             style={[
                 tw`min-h-12 flex-row items-center justify-center gap-2 rounded-control border px-4 py-2 ${box}`,
-                { pointerEvents },
+                paused && tw`pointer-events-none`,
             ]}>
             {spinning ? (
                 <ActivityIndicator aria-hidden color={colors[ink]} />
