@@ -57,7 +57,7 @@ export function WebsitesTab({ header, draft, onEdit, entry }: TabProps & { entry
                         />
                         <Refusals refused={entry.refused} />
                         {(listed.length >= SEARCH_FROM || search.searching) && (
-                            <Field label="Search your websites" {...search.field} />
+                            <Field label="Search your websites" placeholder="Website name" {...search.field} />
                         )}
                     </>
                 }
