@@ -22,6 +22,13 @@ async function useEverything(phone: PhoneInHand, user: User) {
     await user.tap('Done');
 }
 
+/** Onboarding on a phone that already has access. */
+async function acceptDefaults(user: User) {
+    for (const name of ['Continue', 'Save', 'Finish']) {
+        await user.tap(name);
+    }
+}
+
 async function signOut(user: User) {
     await user.tap('Settings');
     await user.tap('Sign out');
@@ -68,9 +75,7 @@ onBothPlatforms(() => {
 
         await phone.relaunch();
         await user.signIn();
-        for (const name of ['Continue', 'Save', 'Finish']) {
-            await user.tap(name);
-        }
+        await acceptDefaults(user);
         await expect(app.getByLabel('0 of 120 focus minutes today')).toBeVisible();
     });
 });
@@ -132,9 +137,7 @@ test('another account sees nothing, and the first finds everything on its return
     await useEverything(phone, user);
     await signOut(user);
     await user.signIn(`other-${email}`);
-    for (const name of ['Continue', 'Save', 'Finish']) {
-        await user.tap(name);
-    }
+    await acceptDefaults(user);
     await expect(app.getByLabel('0 of 120 focus minutes today')).toBeVisible();
 
     await signOut(user);

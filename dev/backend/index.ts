@@ -5,9 +5,6 @@ import { followPhoneCalendar } from './phoneCalendar';
 import { createRealServer } from './realServer';
 import { createStandIn } from './standIn';
 
-export type { Mail };
-export { createScratchDatabase } from './scratchDatabase';
-
 interface BackendOptions {
     host: string;
     port: number;

@@ -3,7 +3,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build, preview } from 'vite';
-import { createScratchDatabase, startBackend } from '../../dev/backend';
+import { startBackend } from '../../dev/backend';
+import { createScratchDatabase } from '../../dev/backend/scratchDatabase';
 import { proxyTo } from '../../dev/proxy';
 
 const host = '127.0.0.1';
