@@ -4,8 +4,6 @@ export interface Range {
 }
 
 export const GOAL_MINUTES: Range = { min: 15, max: 600 };
-export const DEFAULT_GOAL_MIN = 120;
-export const DEFAULT_REMINDER_TIME = '09:00';
 export const MAX_DISPLAY_NAME_LENGTH = 60;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;

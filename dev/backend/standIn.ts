@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import * as api from '../../common/api';
-import { FIRST_PROFILE, FIRST_SETTINGS } from '../../server/src/account/defaults';
+import { FIRST_PROFILE, FIRST_SETTINGS } from '../../common/defaults';
 import { createHttpApp } from '../../server/src/http/app';
 import { accept, Refused } from '../../server/src/http/refused';
 import { localDate } from '../../server/src/summaries/localDate';

@@ -1,6 +1,6 @@
+import { spanText } from '../../common/amounts';
 import type { DayStat } from '../../common/api';
 import { dateAt, datesFrom, instantOf, shiftDate, type Zone } from './calendar';
-import { spanText } from './wording';
 
 const STREAK_RISK_TIME = '20:00';
 

@@ -1,8 +1,8 @@
 import { toUnicode } from 'punycode/';
+import { counted, grouped } from '../../common/amounts';
 import { CAUSES, readAddress, type Reading } from './siteAddress';
 import { addSites, hostOf } from './siteCover';
 import { entriesOf, isPageRule, linesOf, unwrapped, type Entry } from './siteEntries';
-import { counted, grouped } from './wording';
 
 export { addSites, hostOf, isCovered } from './siteCover';
 

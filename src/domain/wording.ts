@@ -1,22 +1,10 @@
 import moment from 'moment';
+import { counted } from '../../common/amounts';
 import type { Mode } from '../../common/kinds';
 import { localMoment, SECOND, type Zone } from './calendar';
 import type { SelectionCounts } from './selection';
 
 export const MODE_NAMES: Record<Mode, string> = { chill: 'Chill', focus: 'Focus', lockin: 'Lock-in', sweat: 'Sweat' };
-
-export const grouped = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-
-export const counted = (count: number, one: string, many = `${one}s`) =>
-    `${grouped(count)} ${count === 1 ? one : many}`;
-
-export function spanText(minutes: number): string {
-    const hours = Math.floor(minutes / 60);
-    if (hours === 0) {
-        return `${minutes} min`;
-    }
-    return minutes % 60 === 0 ? `${grouped(hours)} h` : `${grouped(hours)} h ${minutes % 60} min`;
-}
 
 /** Rounds up, so that 0:00 shows only once the time is over. */
 export function timerText(ms: number): string {

@@ -3,7 +3,7 @@ import type { Account, AccountChanges } from '../../../common/api';
 import type { Database } from '../database/tables';
 import { Refused } from '../http/refused';
 import { daysOf } from './days';
-import { FIRST_PROFILE, FIRST_SETTINGS } from './defaults';
+import { FIRST_PROFILE, FIRST_SETTINGS } from '../../../common/defaults';
 
 const userRow = (db: Database, userId: string) => db.selectFrom('users').selectAll().where('id', '=', userId);
 const deleted = () => new Refused('account_deleted');

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
+import { spanText } from '../../../common/amounts';
 import { Flame } from '../../components/icons';
 import { Label } from '../../components/Label';
 import { Ring } from '../../components/Ring';
 import { useLook } from '../../context/theme';
-import { spanText } from '../../domain/wording';
 import { useAppSelector } from '../../hooks/store';
 import { selectStreak, selectTodayStat } from '../../store/selectors';
 

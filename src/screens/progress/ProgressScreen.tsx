@@ -1,8 +1,8 @@
+import { counted } from '../../../common/amounts';
 import { Body } from '../../components/Body';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { useLook } from '../../context/theme';
-import { counted } from '../../domain/wording';
 import { useAppSelector } from '../../hooks/store';
 import { selectStreak } from '../../store/selectors';
 import { Milestones } from './Milestones';

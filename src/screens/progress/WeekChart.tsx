@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
+import { counted, spanText } from '../../../common/amounts';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { Label } from '../../components/Label';
@@ -7,7 +8,7 @@ import { useLook } from '../../context/theme';
 import { datesFrom, shiftDate } from '../../domain/calendar';
 import { blankDay } from '../../domain/days';
 import { total } from '../../domain/total';
-import { counted, dateText, spanText } from '../../domain/wording';
+import { dateText } from '../../domain/wording';
 import { useAppSelector } from '../../hooks/store';
 import { selectDays, selectGoalMin, selectToday } from '../../store/selectors';
 

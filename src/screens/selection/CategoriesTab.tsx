@@ -1,7 +1,7 @@
+import { counted } from '../../../common/amounts';
 import { Label } from '../../components/Label';
 import { RowList } from '../../components/RowList';
 import { APP_CATEGORIES, type PhoneApp } from '../../domain/selection';
-import { counted } from '../../domain/wording';
 import { CATEGORIES } from './categories';
 import type { TabProps } from './tabProps';
 import { toggled } from './useDraft';

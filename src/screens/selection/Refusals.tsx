@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { counted } from '../../../common/amounts';
 import { Button } from '../../components/Button';
 import { CircleAlert } from '../../components/icons';
 import { Row } from '../../components/Row';
@@ -6,7 +7,6 @@ import { Rows } from '../../components/Rows';
 import { Section } from '../../components/Section';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { RefusedSite } from '../../domain/sites';
-import { counted } from '../../domain/wording';
 
 const AT_FIRST = 3;
 const PER_PRESS = 25;

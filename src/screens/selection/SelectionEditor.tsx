@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { counted } from '../../../common/amounts';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
@@ -6,7 +7,6 @@ import { Hourglass } from '../../components/icons';
 import { Problem } from '../../components/Problem';
 import { SegmentBar } from '../../components/SegmentBar';
 import { useServices } from '../../context/services';
-import { counted } from '../../domain/wording';
 import { useAppSelector } from '../../hooks/store';
 import type { OpenSelection } from '../../store/effects/selection';
 import { selectIsBlocking } from '../../store/selectors';

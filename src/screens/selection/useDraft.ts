@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { counted, grouped } from '../../../common/amounts';
 import { useServices } from '../../context/services';
 import { itemCount, type Choices, type SelectionCounts } from '../../domain/selection';
-import { counted, grouped } from '../../domain/wording';
 import { useAppDispatch } from '../../hooks/store';
 import { saveSelection, type OpenSelection } from '../../store/effects/selection';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { counted, grouped } from '../../../common/amounts';
 import { useServices } from '../../context/services';
 import { addSites, hostOf, isCovered, parseSites, type RefusedSite } from '../../domain/sites';
-import { counted, grouped } from '../../domain/wording';
 
 /** A paste this long is added at once: it is slow to lay out, and too long to edit in the field. */
 const LONG_PASTE = 2000;

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
+import { counted } from '../../../common/amounts';
 import { GlyphButton } from '../../components/GlyphButton';
 import { Minus, Pause, Plus } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { useLook } from '../../context/theme';
 import { BREAK_MINUTES, breaksUsed, MAX_BREAKS } from '../../domain/session';
 import type { ShieldRecord } from '../../domain/shieldRecord';
-import { counted } from '../../domain/wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { breakLengthChosen } from '../../store/slices/session';
 

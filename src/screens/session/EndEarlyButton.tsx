@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { counted } from '../../../common/amounts';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Lock } from '../../components/icons';
 import { useServices } from '../../context/services';
 import { MIN_ABANDONED_MINUTES, outcomeOf, wouldCount } from '../../domain/outcome';
 import { blocks, type ShieldRecord } from '../../domain/shieldRecord';
-import { counted } from '../../domain/wording';
 import { useAppDispatch } from '../../hooks/store';
 import { endEarly } from '../../store/effects/session';
 

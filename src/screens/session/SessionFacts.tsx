@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { counted } from '../../../common/amounts';
 import { Hourglass, Shield, ShieldOff, Smartphone } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { Rows } from '../../components/Rows';
 import { itemCount } from '../../domain/selection';
 import { blocks, type ShieldRecord } from '../../domain/shieldRecord';
-import { counted, countsText } from '../../domain/wording';
+import { countsText } from '../../domain/wording';
 import { useAppSelector } from '../../hooks/store';
 import { useUnlockMinLeft } from '../../hooks/useUnlockMinLeft';
 import { BreaksRow } from './BreaksRow';

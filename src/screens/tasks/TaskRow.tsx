@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Pressable } from 'react-native';
+import { spanText } from '../../../common/amounts';
 import { Card } from '../../components/Card';
 import { GripVertical } from '../../components/icons';
 import { Label } from '../../components/Label';
@@ -7,7 +8,6 @@ import { Tick } from '../../components/Tick';
 import { Touchable } from '../../components/Touchable';
 import { useLook } from '../../context/theme';
 import type { Task } from '../../domain/tasks';
-import { spanText } from '../../domain/wording';
 import { useAppDispatch } from '../../hooks/store';
 import { tickTask } from '../../store/effects/tasks';
 import { taskMoved } from '../../store/slices/tasks';

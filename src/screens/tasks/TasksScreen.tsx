@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { spanText } from '../../../common/amounts';
 import { Body } from '../../components/Body';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
@@ -9,7 +10,6 @@ import { Notice } from '../../components/Notice';
 import { useLook } from '../../context/theme';
 import type { Task } from '../../domain/tasks';
 import { total } from '../../domain/total';
-import { spanText } from '../../domain/wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectTodayTasks } from '../../store/selectors';
 import { taskMoved } from '../../store/slices/tasks';

@@ -1,10 +1,11 @@
+import { spanText } from '../../../common/amounts';
 import { Dialog } from '../../components/Dialog';
 import { Clock, Shield, Trash } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { Rows } from '../../components/Rows';
 import { useServices } from '../../context/services';
 import { MINUTE } from '../../domain/calendar';
-import { countsText, spanText } from '../../domain/wording';
+import { countsText } from '../../domain/wording';
 import { useAppSelector } from '../../hooks/store';
 import { useClockText } from '../../hooks/useClockText';
 import { useSessionNow } from '../../hooks/useSessionNow';

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Account, AccountChanges, Settings, UserProfile } from '../../../common/api';
-import { DEFAULT_GOAL_MIN, DEFAULT_REMINDER_TIME } from '../../../common/limits';
+import { FIRST_PROFILE, FIRST_SETTINGS } from '../../../common/defaults';
 import { accessRead, accountFetched } from '../events';
 
 interface UserState {
@@ -13,29 +13,14 @@ interface UserState {
     onServer: Omit<Account, 'days'>;
 }
 
-const profile: UserProfile = {
-    id: '',
-    authSubject: '',
-    email: '',
-    displayName: '',
-    createdAt: '',
-    theme: 'system',
-    notificationsOn: true,
-};
-
-const settings: Settings = {
-    dailyGoalMin: DEFAULT_GOAL_MIN,
-    reminderTime: DEFAULT_REMINDER_TIME,
-    screenTimeAuth: 'notDetermined',
-    timezone: 'UTC',
-};
+const profile: UserProfile = { id: '', authSubject: '', email: '', createdAt: '', ...FIRST_PROFILE };
 
 const initialState: UserState = {
     profile,
-    settings,
+    settings: FIRST_SETTINGS,
     onboarded: false,
     deletionAsked: false,
-    onServer: { profile, settings, streak: { current: 0, best: 0, lastMetDate: null }, milestones: [] },
+    onServer: { profile, settings: FIRST_SETTINGS, streak: { current: 0, best: 0, lastMetDate: null }, milestones: [] },
 };
 
 export const changedFields = <Fields extends object>(now: Fields, before: Fields) =>
